@@ -1,0 +1,61 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'arktype',
+  '@ark',
+  'arkregex',
+  'echarts',
+  'zrender',
+  '@wuba',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  'burnt',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+  '@noble',
+  'entities',
+];
+
+function createProject(displayName, platform, overrides) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
+    testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    ...overrides,
+  };
+}
+
+const { transform, transformIgnorePatterns, moduleNameMapper, roots } = createProject('ios', 'ios');
+
+module.exports = {
+  // The first screen test transforms the whole app when the cache is cold.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      displayName: 'unit',
+      roots,
+      moduleNameMapper,
+      transform: { '\\.m?[jt]sx?$': transform['\\.mjs$'] },
+      transformIgnorePatterns,
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+    },
+    createProject('ios', 'ios'),
+    createProject('android', 'android'),
+  ],
+};
