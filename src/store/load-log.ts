@@ -1,0 +1,44 @@
+import type { Log } from '@/storage/generation';
+
+import { getDefaultSettings, type LoadStatus, publishLog, type Store } from './store';
+
+async function createEmptyLog(store: Store): Promise<Log> {
+  const log = { batches: [], settings: getDefaultSettings(store), unreadableRecords: [] };
+  await store.repository.replaceLog(log, { isUndoable: false });
+  return log;
+}
+
+async function openLog(store: Store): Promise<LoadStatus> {
+  const result = await store.repository.open(getDefaultSettings(store));
+  if (result.kind === 'opened') {
+    publishLog(store, result.log);
+    return 'ready';
+  }
+  if (result.kind !== 'empty') return result.kind;
+
+  // Both platforms reset a damaged database silently; surviving photos show that a log existed.
+  const photoFileNames = await store.services.fileStorage.listFileNames('photos');
+  if (photoFileNames.length > 0) return 'rootUnreadable';
+  publishLog(store, await createEmptyLog(store));
+  return 'ready';
+}
+
+/** Never rejects: the outcome is `state.loadStatus`. Only a first launch writes. */
+export function loadLog(store: Store): Promise<void> {
+  return store.enqueueWrite(async () => {
+    try {
+      store.state.loadStatus = await openLog(store);
+    } catch (error) {
+      console.warn('loadLog failed', error);
+      store.state.loadStatus = 'readFailed';
+    }
+  });
+}
+
+/** Leaves 'rootUnreadable', at the brewer's request, with whatever batches are still stored. */
+export async function recoverLog(store: Store): Promise<void> {
+  await store.enqueueWrite(async () => {
+    if (!(await store.repository.rebuildRoot())) await createEmptyLog(store);
+  });
+  await loadLog(store);
+}
