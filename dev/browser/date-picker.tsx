@@ -11,8 +11,8 @@ export function DatePicker(props: DatePickerProps): ReactNode {
   const parts = { date: toCalendarDate(value), time: lightFormat(value, 'HH:mm') };
 
   function reportChange(input: HTMLInputElement): void {
-    const { date, time } = { ...parts, [mode]: input.value };
-    const nextValue = parseISO(`${date}T${time}`);
+    const nextParts = { ...parts, [mode]: input.value };
+    const nextValue = parseISO(`${nextParts.date}T${nextParts.time}`);
     if (input.validity.valid && isValid(nextValue)) props.onChange(nextValue);
   }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { Pressable, type View } from 'react-native';
 
 import type { MenuItem, MenuProps } from '@/services/native-views';
@@ -35,7 +35,7 @@ async function showMenu(
 }
 
 export function Menu({ children, ...menu }: MenuProps): ReactNode {
-  const triggerRef = useRef<View>(null);
+  const triggerRef = useRef<ComponentRef<typeof View>>(null);
 
   function openMenu(): void {
     triggerRef.current?.measureInWindow((x, y, width, height) => {
