@@ -41,20 +41,35 @@ function createProject(displayName, platform, overrides) {
 
 const { transform, transformIgnorePatterns, moduleNameMapper, roots } = createProject('ios', 'ios');
 
+const unitProject = {
+  displayName: 'unit',
+  roots,
+  moduleNameMapper,
+  transform: { '\\.m?[jt]sx?$': transform['\\.mjs$'] },
+  transformIgnorePatterns,
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+};
+
+/** Runs the files named `*.zones.test.ts` again, in `timeZone`. */
+function createTimeZoneProject(displayName, timeZone) {
+  return {
+    ...unitProject,
+    displayName,
+    testMatch: ['**/*.zones.test.ts'],
+    testEnvironment: '<rootDir>/test/support/time-zone-environment.js',
+    testEnvironmentOptions: { timeZone },
+  };
+}
+
 module.exports = {
   // The first screen test transforms the whole app when the cache is cold.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
-    {
-      displayName: 'unit',
-      roots,
-      moduleNameMapper,
-      transform: { '\\.m?[jt]sx?$': transform['\\.mjs$'] },
-      transformIgnorePatterns,
-      testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/src/platform/'],
-    },
+    unitProject,
+    createTimeZoneProject('west', 'America/Los_Angeles'),
+    createTimeZoneProject('east', 'Pacific/Auckland'),
     createProject('ios', 'ios'),
     createProject('android', 'android'),
   ],
