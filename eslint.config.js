@@ -16,7 +16,7 @@ const LAYER_DEPENDENCIES = {
   services: ['domain'],
   formats: ['domain', 'services'],
   storage: ['domain', 'services'],
-  platform: ['domain', 'services'],
+  platform: ['domain', 'services', 'storage'],
   store: ['domain', 'services', 'formats', 'storage'],
   theme: ['domain', 'services', 'store'],
   components: ['domain', 'services', 'store', 'theme'],
