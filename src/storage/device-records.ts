@@ -11,6 +11,10 @@ export interface DeviceRecord<Value> {
   remove(storage: KeyValueStorage): Promise<void>;
 }
 
+/** Backups outlive Clear all data, so the records that describe them do too. */
+const RETAINED_NAME_PATTERN = /backup/i;
+
+/** Clear all data removes the record, unless `name` contains "backup". */
 export function defineDeviceRecord<Value extends object>(
   name: string,
   schema: RecordSchema<Value>,
@@ -21,4 +25,11 @@ export function defineDeviceRecord<Value extends object>(
     write: (storage, value) => storage.setItem(key, encodeRecord(value)),
     remove: (storage) => storage.multiRemove([key]),
   };
+}
+
+export async function clearDeviceRecords(storage: KeyValueStorage): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(DEVICE_KEY_PREFIX) && !RETAINED_NAME_PATTERN.test(key),
+  );
+  if (keys.length > 0) await storage.multiRemove(keys);
 }

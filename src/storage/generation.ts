@@ -1,4 +1,5 @@
 import { type Batch, batchSchema } from '@/domain/batch';
+import { createCheckpoint, type TaskOptions } from '@/domain/checkpoint';
 import { type Settings, settingsSchema } from '@/domain/settings';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
@@ -19,13 +20,6 @@ export interface Log {
   unreadableRecords: readonly UnreadableRecord[];
 }
 
-export interface WriteOptions {
-  signal?: AbortSignal;
-  /** Receives the fraction written, from 0 to 1. */
-  onProgress?(fraction: number): void;
-}
-
-/** Small enough that encoding one chunk does not delay a frame for long. */
 const BATCHES_PER_WRITE = 50;
 
 /** Rejects when a read fails or when `allKeys` has no key of the generation. */
@@ -63,20 +57,23 @@ export async function writeGeneration(
   storage: KeyValueStorage,
   generationId: string,
   log: Log,
-  { signal, onProgress }: WriteOptions = {},
+  { signal, onProgress }: TaskOptions = {},
 ): Promise<void> {
   await storage.setItem(getSettingsKey(generationId), encodeRecord(log.settings));
   // Written first, so that an imported batch with the same id replaces its damaged record.
   for (const { batchId, text } of log.unreadableRecords) {
     await storage.setItem(getBatchKey(generationId, batchId), text);
   }
+  const checkpoint = createCheckpoint(signal);
   const chunks = splitIntoChunks(log.batches, BATCHES_PER_WRITE);
   for (const [index, batches] of chunks.entries()) {
-    if (signal?.aborted) break;
-    await storage.multiSet(
-      batches.map((batch) => [getBatchKey(generationId, batch.id), encodeBatch(batch)]),
-    );
+    const entries: [string, string][] = [];
+    for (const batch of batches) {
+      await checkpoint();
+      entries.push([getBatchKey(generationId, batch.id), encodeBatch(batch)]);
+    }
+    await storage.multiSet(entries);
     onProgress?.((index + 1) / chunks.length);
   }
-  if (signal?.aborted) throw new Error(`Writing generation ${generationId} was aborted`);
+  await checkpoint();
 }

@@ -1,11 +1,12 @@
 import { type } from 'arktype';
 
 import type { Batch } from '@/domain/batch';
+import type { TaskOptions } from '@/domain/checkpoint';
 import type { Settings } from '@/domain/settings';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { splitIntoChunks } from './chunks';
-import { type Log, readGeneration, writeGeneration, type WriteOptions } from './generation';
+import { type Log, readGeneration, writeGeneration } from './generation';
 import {
   getBatchKey,
   getGenerationId,
@@ -79,7 +80,7 @@ export class LogRepository {
   }
 
   /** Writes `log` as a new generation and activates it: all or nothing. */
-  async replaceLog(log: Log, options: WriteOptions & { isUndoable: boolean }): Promise<void> {
+  async replaceLog(log: Log, options: TaskOptions & { isUndoable: boolean }): Promise<void> {
     const activeGenerationId = this.createId();
     await writeGeneration(this.storage, activeGenerationId, log, options);
     const previousGenerationId = options.isUndoable ? this.getRoot().activeGenerationId : null;

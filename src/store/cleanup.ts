@@ -1,7 +1,13 @@
+import { type } from 'arktype';
+
 import { getPhotoFileNames } from '@/domain/photo-files';
 import type { AppDirectory } from '@/services/file-storage';
+import { clearDeviceRecords, defineDeviceRecord } from '@/storage/device-records';
 
 import type { Store } from './store';
+
+/** Exists from just before Clear all data commits until its files are deleted. */
+export const pendingClearRecord = defineDeviceRecord('pendingClear', type('object'));
 
 /** Never rejects: the data is already consistent, and the next launch repeats the cleanup. */
 export async function runCleanup(cleanup: () => Promise<unknown>): Promise<void> {
@@ -39,10 +45,27 @@ async function deleteOrphanedPhotos(store: Store): Promise<void> {
   await deleteFiles(store, 'photos', orphanedNames);
 }
 
+/** Deletes what remains after an empty log was committed. The last step removes `pendingClearRecord`. */
+export async function finishClear(store: Store): Promise<void> {
+  await store.repository.removeUnreferencedGenerations();
+  await emptyDirectory(store, 'photos');
+  await emptyDirectory(store, 'temporary');
+  await clearDeviceRecords(store.services.keyValueStorage);
+}
+
+async function resumeInterruptedClear(store: Store): Promise<void> {
+  const { keyValueStorage } = store.services;
+  if (!(await pendingClearRecord.read(keyValueStorage))) return;
+  const { batches, unreadableRecords, canUndoImport } = store.state;
+  const isLogEmpty = batches.length === 0 && unreadableRecords.length === 0 && !canUndoImport;
+  await (isLogEmpty ? finishClear(store) : pendingClearRecord.remove(keyValueStorage));
+}
+
 /** Removes what interrupted operations left. Must finish before any other task creates a file. */
 export function cleanUpAfterLaunch(store: Store): Promise<void> {
   return store.enqueueWrite(async () => {
     await runCleanup(() => emptyDirectory(store, 'temporary'));
+    await runCleanup(() => resumeInterruptedClear(store));
     await runCleanup(() => deleteOrphanedPhotos(store));
     await runCleanup(() => store.repository.removeUnreferencedGenerations());
   });

@@ -1,7 +1,9 @@
-import type { Log, WriteOptions } from '@/storage/generation';
+import type { TaskOptions } from '@/domain/checkpoint';
+import { getPhotoFileNames } from '@/domain/photo-files';
+import type { Log } from '@/storage/generation';
 
 import { assertBatchCountAllowed } from './batch-actions';
-import { scheduleGenerationCleanup } from './cleanup';
+import { deleteFiles, runCleanup, scheduleGenerationCleanup } from './cleanup';
 import { getDefaultSettings, publishLog, type Store } from './store';
 
 /**
@@ -11,7 +13,7 @@ import { getDefaultSettings, publishLog, type Store } from './store';
 export function replaceLog(
   store: Store,
   buildLog: (currentLog: Log) => Log,
-  options: WriteOptions & { isUndoable: boolean },
+  options: TaskOptions & { isUndoable: boolean },
 ): Promise<void> {
   return store.enqueueWrite(async () => {
     const { batches, settings, unreadableRecords } = store.state;
@@ -26,9 +28,18 @@ export function replaceLog(
   });
 }
 
+/** Restores the log that the last import replaced, and deletes the imported photos. */
 export function undoImport(store: Store): Promise<void> {
   return store.enqueueWrite(async () => {
+    const undoneNames = store.state.batches.flatMap(getPhotoFileNames);
     publishLog(store, await store.repository.restorePreviousGeneration(getDefaultSettings(store)));
     scheduleGenerationCleanup(store);
+
+    const { batches, unreadableRecords } = store.state;
+    // An unreadable record may refer to any of the files.
+    if (unreadableRecords.length > 0) return;
+    const retainedNames = new Set(batches.flatMap(getPhotoFileNames));
+    const importedNames = undoneNames.filter((name) => !retainedNames.has(name));
+    await runCleanup(() => deleteFiles(store, 'photos', importedNames));
   });
 }
