@@ -18,7 +18,7 @@ export const system: System = {
     return {
       languageTag,
       // The app's gallons are US gallons, and British brewers measure in litres.
-      units: measurementSystem === 'us' ? 'imperial' : 'metric',
+      units: measurementSystem === 'us' ? 'us' : 'metric',
       // expo-localization counts Sunday as 1.
       firstWeekday: firstWeekday === null ? MONDAY : firstWeekday - 1,
     };
