@@ -1,5 +1,8 @@
 import type { Batch, Photo } from './batch';
 
+export const PHOTO_EDGE_PIXELS = 2048;
+export const THUMBNAIL_EDGE_PIXELS = 384;
+
 export function getThumbnailFileName({ fileName }: Pick<Photo, 'fileName'>): string {
   return fileName.replace(/\.jpg$/, '.thumbnail.jpg');
 }
