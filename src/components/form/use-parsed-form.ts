@@ -1,0 +1,36 @@
+import {
+  type Control,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import type { FormResult } from '@/domain/field-parsers';
+
+export type ParsedForm<Values extends FieldValues, Parsed> = UseFormReturn<Values, unknown, Parsed>;
+export type FormControl<Values extends FieldValues, Parsed> = Control<Values, unknown, Parsed>;
+
+/**
+ * Holds a form's text as typed. `parse` validates a field after its first blur, and all fields on
+ * save. Only a field's own component re-renders while it is edited.
+ */
+export function useParsedForm<Values extends FieldValues, Parsed>(
+  defaultValues: Values,
+  parse: (values: Values) => FormResult<Parsed>,
+): ParsedForm<Values, Parsed> {
+  return useForm<Values, unknown, Parsed>({
+    defaultValues: defaultValues as DefaultValues<Values>,
+    mode: 'onTouched',
+    resolver: (values) => {
+      const result = parse(values);
+      if (result.isValid) return { values: result.value, errors: {} };
+      const errors = Object.entries(result.messages).map(([name, message]) => [
+        name,
+        { type: 'validate', message },
+      ]);
+      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
+    },
+  });
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+
+/** A screen opened by a link can have nothing beneath it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function openBatch(batchId: string): void {
+  router.push({ pathname: '/batches/[id]', params: { id: batchId } });
+}
+
+/** Opens the route `app/sheets/<name>`. */
+export function openSheet(name: string, params: Record<string, string> = {}): void {
+  router.navigate({ pathname: `/sheets/${name}`, params });
+}

@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/theme';
+import { useTheme } from '@/theme/use-theme';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  value?: string;
+  isDestructive?: boolean;
+  /** Makes the row a button and adds a chevron. */
+  onPress?: () => void;
+  /** A control at the end of a row that has no `onPress`. */
+  children?: ReactNode;
+}
+
+/** A row of a `RowCard`. */
+export function Row({
+  title,
+  subtitle,
+  icon: Icon,
+  value,
+  isDestructive = false,
+  onPress,
+  children,
+}: RowProps): ReactNode {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {Icon ? <Icon size={20} color={isDestructive ? colors.danger : colors.textMuted} /> : null}
+      <View style={styles.text}>
+        <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="secondary" color="textMuted" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {children}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+      <ChevronRight size={18} color={colors.textMuted} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});
