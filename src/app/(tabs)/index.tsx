@@ -1,0 +1,1 @@
+export { BatchListScreen as default } from '@/features/batch-list/batch-list-screen';

@@ -1,0 +1,1 @@
+export { TastingNoteScreen as default } from '@/features/tasting-note/tasting-note-screen';
