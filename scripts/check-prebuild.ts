@@ -1,5 +1,6 @@
 // Generates the native projects in a temporary directory and checks their configuration.
 // Gradle merges the libraries' manifests later, so their permissions do not appear here.
+/* eslint-disable @typescript-eslint/no-floating-promises -- node:test awaits its own tests. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';

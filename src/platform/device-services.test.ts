@@ -10,7 +10,7 @@ import PhotoShare from 'react-native-share';
 import { createDeviceServices } from './device-services';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@expo/ui/community/datetime-picker', () => ({}));
 jest.mock('@expo/ui/community/menu', () => ({}));

@@ -48,7 +48,18 @@ export const fileStorage: FileStorage = {
   writeBase64: async (file, base64) =>
     prepareDestination(file).write(base64, { encoding: 'base64' }),
 
-  appendText: async (file, text) => prepareDestination(file).write(text, { append: true }),
+  // On iOS, `File.write` with `append` raises an Objective-C exception when the disk is full,
+  // whereas a handle rejects.
+  async appendText(appFile, text) {
+    const file = prepareDestination(appFile);
+    if (!file.exists) file.create();
+    const handle = file.open(FileMode.Append);
+    try {
+      await handle.writeBytes(new TextEncoder().encode(text));
+    } finally {
+      handle.close();
+    }
+  },
 
   copyFile: async (source, destination) =>
     getNativeFile(source).copy(prepareDestination(destination)),

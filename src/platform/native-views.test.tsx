@@ -11,7 +11,7 @@ const mockShowMenu = jest.fn();
 jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: jest.fn(() => null) }));
 jest.mock('@expo/ui/community/menu', () => ({
   MenuView: jest.fn(({ ref, children }) => {
-    require('react').useImperativeHandle(ref, () => ({ show: mockShowMenu }));
+    jest.requireActual('react').useImperativeHandle(ref, () => ({ show: mockShowMenu }));
     return children;
   }),
 }));
