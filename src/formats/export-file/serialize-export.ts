@@ -50,25 +50,31 @@ function listTagNames(batches: readonly Batch[]): string[] {
   return [...new Map([...tagNames].map((name) => [getNameKey(name), name])).values()];
 }
 
+interface LineWriter {
+  startArray(name: string): void;
+  writeRecord(json: string): Promise<void>;
+  finish(): Promise<void>;
+}
+
 /** Writes a JSON object that has its scalar fields on line 1 and then one record per line. */
-function createLineWriter(header: object, { appendText }: ExportStreams) {
+function createLineWriter(header: object, { appendText }: ExportStreams): LineWriter {
   let buffer = `${JSON.stringify(header).slice(0, -1)},\n`;
   let arrayTerminator = '';
   let recordSeparator = '';
   return {
-    startArray(name: string): void {
+    startArray(name) {
       buffer += `${arrayTerminator}"${name}":[`;
       arrayTerminator = '\n],\n';
       recordSeparator = '\n';
     },
-    async writeRecord(json: string): Promise<void> {
+    async writeRecord(json) {
       buffer += recordSeparator + json;
       recordSeparator = ',\n';
       if (buffer.length < FLUSH_THRESHOLD_LENGTH) return;
       await appendText(buffer);
       buffer = '';
     },
-    finish: (): Promise<void> => appendText(`${buffer}\n]\n}\n`),
+    finish: () => appendText(`${buffer}\n]\n}\n`),
   };
 }
 
