@@ -1,0 +1,123 @@
+import { idSchema } from '@/domain/batch';
+
+import { buildBatches } from '../external/build-batches';
+import { createDateResolver } from '../external/date-order';
+import { createKeyNumberer, hashRecord } from '../external/import-key';
+import { ImportReport } from '../external/import-report';
+import type { ImportContext, PreviewBuilder } from '../external/import-types';
+import { parseDate, type ParsedDate } from '../external/parse-date';
+import { parseQuantity } from '../external/parse-quantity';
+import type { BatchField, ColumnMapping } from './batch-fields';
+import { type FieldColumns, resolveColumnUnits } from './column-units';
+import {
+  formatHeaderLabel,
+  MILESTONE_FIELDS,
+  readBatchRow,
+  type RowFormat,
+  type TextColumn,
+} from './read-batch-row';
+import { getCell, getSampleValues, type Table, type TableRow } from './table';
+
+const DATE_FIELDS = ['brewDate', ...MILESTONE_FIELDS.map(([field]) => field)] as const;
+const SUMMARY_ROW_PATTERN = /^((grand |sub)?totals?|sum|averages?|avg|mean):?$/i;
+/** Columns whose header would add nothing to their text. */
+const PLAIN_TEXT_TITLE_PATTERN = /^(notes?|comments?|observations?|remarks|recipe|tasting notes?)$/;
+const PREVIEW_SAMPLE_COUNT = 3;
+
+/** Sorted cells and plain numbers keep the hash equal when the file is saved in another way. */
+function hashRow({ cells }: TableRow): string {
+  const values = cells.filter(Boolean).map((cell) => {
+    const quantity = parseQuantity(cell);
+    return quantity ? `${quantity.value}${quantity.unit}` : cell;
+  });
+  return `csv:${hashRecord(values.sort().join('\n'))}`;
+}
+
+function createCachedDateParser(): (cell: string) => ParsedDate | null {
+  const cache = new Map<string, ParsedDate | null>();
+  return (cell) => {
+    if (!cache.has(cell)) cache.set(cell, parseDate(cell));
+    return cache.get(cell) ?? null;
+  };
+}
+
+function getTextColumns(
+  { columns }: Table,
+  mapping: ColumnMapping,
+  field: BatchField,
+): TextColumn[] {
+  return columns
+    .filter(({ index }) => mapping[index] === field)
+    .map((column) => ({
+      column,
+      prefix: PLAIN_TEXT_TITLE_PATTERN.test(column.title)
+        ? ''
+        : `${formatHeaderLabel(column.header)}: `,
+    }))
+    .sort((first, second) => Number(first.prefix !== '') - Number(second.prefix !== ''));
+}
+
+/** `isOwnExport` is true for a CSV that this app wrote. */
+export function createBatchesPreviewBuilder(
+  table: Table,
+  guessedMapping: ColumnMapping,
+  isOwnExport: boolean,
+): PreviewBuilder {
+  const parseCachedDate = createCachedDateParser();
+  const rowHashes = table.rows.map(hashRow);
+  const previewColumns = table.columns.map((column) => ({
+    header: column.header,
+    sampleValues: [...new Set(getSampleValues(table, column))].slice(0, PREVIEW_SAMPLE_COUNT),
+  }));
+
+  function createRowFormat(
+    mapping: ColumnMapping,
+    { settings }: ImportContext,
+    report: ImportReport,
+  ): RowFormat {
+    const columns: FieldColumns = Object.fromEntries(
+      table.columns.map((column) => [mapping[column.index], column]),
+    );
+    const parsedDates = DATE_FIELDS.filter((field) => columns[field]).flatMap((field) =>
+      table.rows.map((row) => parseCachedDate(getCell(row, columns[field]))),
+    );
+    return {
+      columns,
+      isOwnExport,
+      parseDate: parseCachedDate,
+      resolveDate: createDateResolver(parsedDates, report),
+      units: resolveColumnUnits(table, columns, settings, report),
+      textColumns: {
+        recipe: getTextColumns(table, mapping, 'recipe'),
+        observations: getTextColumns(table, mapping, 'observations'),
+        tastingNotes: getTextColumns(table, mapping, 'tastingNotes'),
+      },
+    };
+  }
+
+  return (choices, context) => {
+    const report = new ImportReport(choices.answers, table.notices);
+    const mapping = choices.columnMapping ?? guessedMapping;
+    const format = createRowFormat(mapping, context, report);
+    const numberKey = createKeyNumberer();
+    const sources = table.rows.flatMap((row, index) => {
+      const batchId = getCell(row, format.columns.batchId);
+      if (batchId === '' && SUMMARY_ROW_PATTERN.test(row.cells.find(Boolean) ?? '')) {
+        report.addNotice('skippedRecord', row.position, 'It is a total, not a batch.');
+        return [];
+      }
+      const importKey = numberKey(idSchema.allows(batchId) ? batchId : (rowHashes[index] ?? ''));
+      return [readBatchRow(row, importKey, format, context)];
+    });
+    const batches = buildBatches(sources, context, report);
+    const { questions, notices } = report;
+    return {
+      kind: 'batches',
+      formatLabel: 'Spreadsheet',
+      batches,
+      table: { columns: previewColumns, mapping },
+      questions,
+      notices,
+    };
+  };
+}

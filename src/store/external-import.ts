@@ -1,0 +1,104 @@
+import type { Batch } from '@/domain/batch';
+import type { TaskOptions } from '@/domain/checkpoint';
+import { upsertRecord } from '@/domain/records';
+import { UserError } from '@/domain/user-error';
+import { assertFileSizeAllowed } from '@/formats/external/import-limits';
+import type {
+  ImportedBatch,
+  ImportedReading,
+  PreviewBuilder,
+} from '@/formats/external/import-types';
+import { selectReadings } from '@/formats/readings/select-readings';
+import type { AppFile } from '@/services/file-storage';
+
+import { createBatchRecord } from './batch-actions';
+import { replaceLog } from './replace-log';
+import type { Store } from './store';
+import { openByteSource } from './transfer/read-export';
+
+/** Reads and tokenizes a file from another app, and writes nothing. Rejects with `ImportError`. */
+export async function readExternalFile(store: Store, file: AppFile): Promise<PreviewBuilder> {
+  const { sizeBytes, readBytes } = await openByteSource(store, file);
+  assertFileSizeAllowed(sizeBytes);
+  // The parsers and their libraries are evaluated here, not at launch.
+  const [{ parseExternalFile }, bytes] = await Promise.all([
+    import('@/formats/external/parse-external-file'),
+    readBytes(0, sizeBytes),
+  ]);
+  return parseExternalFile(bytes);
+}
+
+/** Returns the batches that the log lacks. The key of a row of this app's CSV is the batch's id. */
+export function selectNewBatches(
+  importedBatches: readonly ImportedBatch[],
+  existingBatches: readonly Batch[],
+): ImportedBatch[] {
+  const existingKeys = new Set(existingBatches.flatMap(({ id, importKey }) => [id, importKey]));
+  return importedBatches.filter(({ importKey }) => !existingKeys.has(importKey));
+}
+
+function assignIds<Item extends { id: string }>(
+  { services }: Store,
+  items: readonly Item[],
+): Item[] {
+  return items.map((item) => ({ ...item, id: services.system.createId() }));
+}
+
+/** Adds the batches that the log lacks, all or nothing and undoably. Resolves to their count. */
+export async function importBatches(
+  store: Store,
+  importedBatches: readonly ImportedBatch[],
+  options?: TaskOptions,
+): Promise<number> {
+  let addedCount = 0;
+  await replaceLog(
+    store,
+    (log) => {
+      const newBatches = selectNewBatches(importedBatches, log.batches).map((batch) =>
+        createBatchRecord(store, {
+          ...batch,
+          milestones: assignIds(store, batch.milestones),
+          tastingNotes: assignIds(store, batch.tastingNotes),
+        }),
+      );
+      addedCount = newBatches.length;
+      return { ...log, batches: [...log.batches, ...newBatches] };
+    },
+    { ...options, isUndoable: true },
+  );
+  return addedCount;
+}
+
+/** Adds the readings that the batch lacks and has room for, undoably. Resolves to their count. */
+export async function importReadings(
+  store: Store,
+  batchId: string,
+  importedReadings: readonly ImportedReading[],
+  options?: TaskOptions,
+): Promise<number> {
+  let addedCount = 0;
+  await replaceLog(
+    store,
+    (log) => {
+      const batch = log.batches.find(({ id }) => id === batchId);
+      if (!batch) throw new UserError('This batch no longer exists.');
+      const { readings } = selectReadings(importedReadings, batch.readings);
+      addedCount = readings.length;
+      const updatedBatch = {
+        ...batch,
+        readings: [...batch.readings, ...assignIds(store, readings)],
+        updatedAt: getNextUpdatedAt(store, batch),
+      };
+      return { ...log, batches: upsertRecord(log.batches, updatedBatch) };
+    },
+    { ...options, isUndoable: true },
+  );
+  return addedCount;
+}
+
+/** Later than the batch's own, so that the import wins a merge after the clock was set back. */
+function getNextUpdatedAt({ services }: Store, { updatedAt }: Batch): string {
+  return new Date(
+    Math.max(services.system.getNow().getTime(), Date.parse(updatedAt) + 1),
+  ).toISOString();
+}
