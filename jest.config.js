@@ -20,6 +20,8 @@ const UNTRANSPILED_PACKAGES = [
   'entities',
 ];
 
+const SETUP_FILES = ['<rootDir>/test/support/polyfill-node-20.js'];
+
 function createProject(displayName, platform, overrides) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -33,6 +35,7 @@ function createProject(displayName, platform, overrides) {
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    setupFiles: SETUP_FILES,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
     testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
     ...overrides,
@@ -47,6 +50,7 @@ const unitProject = {
   moduleNameMapper,
   transform: { '\\.m?[jt]sx?$': transform['\\.mjs$'] },
   transformIgnorePatterns,
+  setupFiles: SETUP_FILES,
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/platform/'],
 };

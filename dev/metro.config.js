@@ -2,14 +2,7 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-// Expo's development server calls this on every reload, and Node 20 lacks it.
-Promise.withResolvers ??= () => {
-  const resolvers = {};
-  resolvers.promise = new Promise((resolve, reject) =>
-    Object.assign(resolvers, { resolve, reject }),
-  );
-  return resolvers;
-};
+require('../test/support/polyfill-node-20');
 
 const config = getDefaultConfig(__dirname);
 
