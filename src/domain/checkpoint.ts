@@ -4,8 +4,8 @@ export interface TaskOptions {
   onProgress?(fraction: number): void;
 }
 
-/** Leaves room for one more unit of work within 50 ms. */
-const TIME_SLICE_MS = 20;
+/** Two consecutive tasks can each use a slice, and one unit of work, within 50 ms. */
+const TIME_SLICE_MS = 16;
 
 /**
  * Returns a function that a long task awaits between units of work. It yields to the event loop

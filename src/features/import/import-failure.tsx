@@ -40,7 +40,7 @@ interface ImportFailureProps {
 export function ImportFailure({ error, onRetry, onChooseAnother }: ImportFailureProps): ReactNode {
   const { message, ...description } = describeError(error);
   return (
-    <TaskFailure {...description} message={`${message}\n\nYour log hasn’t changed.`}>
+    <TaskFailure {...description} message={`${message}\nYour log hasn’t changed.`}>
       {onRetry ? <Button label="Try again" onPress={onRetry} /> : null}
       <Button
         variant={onRetry ? 'secondary' : 'primary'}

@@ -11,6 +11,7 @@ import { useStore } from '@/store/hooks';
 import { detectExport } from '@/store/transfer/read-export';
 
 import { BackupImport } from './backup-import';
+import { ExternalImport } from './external/external-import';
 import { ImportResult } from './import-result';
 import { ImportStart } from './import-start';
 
@@ -68,9 +69,17 @@ export function ImportScreen(): ReactNode {
     if (step.kind === 'result')
       return <ImportResult summary={step.summary} onUndone={returnToStart} />;
 
-    const props = { file: step.file, onImported: showResult, onChooseAnother: chooseFile };
-    const onCancel = step.kind === 'restore' ? goBack : returnToStart;
-    return <BackupImport key={step.file.name} {...props} onCancel={onCancel} />;
+    const props = {
+      file: step.file,
+      onImported: showResult,
+      onChooseAnother: chooseFile,
+      onCancel: step.kind === 'restore' ? goBack : returnToStart,
+    };
+    return step.kind === 'restore' || step.isBackup ? (
+      <BackupImport key={step.file.name} {...props} />
+    ) : (
+      <ExternalImport key={step.file.name} displayName={step.displayName} {...props} />
+    );
   }
 
   return (

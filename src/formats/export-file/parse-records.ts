@@ -15,6 +15,7 @@ import {
   type TastingNote,
   tastingNoteSchema,
 } from '@/domain/batch';
+import { createBatchDraft } from '@/domain/batch-draft';
 
 import { type Fields, normalizeDate, normalizeTimestamp, unwrapResult } from './field-values';
 
@@ -30,22 +31,20 @@ const exportedPhotoSchema = photoSchema.onUndeclaredKey('delete');
 const parentSchema = type({ batchId: idSchema });
 const orderSchema = type({ 'order?': 'number.integer' });
 
+/** A field that is undefined here is required. */
+const BATCH_DEFAULTS = {
+  ...createBatchDraft({ name: '' }),
+  name: undefined,
+  method: undefined,
+  status: undefined,
+  batchSize: undefined,
+  sizeUnit: undefined,
+};
+
 /** The result has empty child arrays: a file lists children in arrays of their own. */
 export function parseBatch(record: Fields, subject: string): Batch {
   const batch = exportedBatchSchema({
-    style: '',
-    og: null,
-    fg: null,
-    ibu: null,
-    abvManual: null,
-    colorSrm: null,
-    yeast: null,
-    expectedAttenuation: null,
-    recipe: '',
-    observations: '',
-    tagNames: [],
-    sourceBatchId: null,
-    importKey: null,
+    ...BATCH_DEFAULTS,
     ...record,
     brewDate: normalizeDate(record.brewDate ?? null),
     createdAt: normalizeTimestamp(record.createdAt),

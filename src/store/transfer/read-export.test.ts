@@ -94,6 +94,7 @@ test.each([
   ['no schemaVersion', (file) => delete file.schemaVersion, /version number/],
   ['no batches', (file) => delete file.batches, /no “batches” list/],
   ['a null record', (file) => file.batches.push(null), /^Batch 2 is damaged/],
+  ['no batch size', (file) => delete file.batches[0].batchSize, /^Batch 1: batchSize must be/],
   ['a gravity out of range', (file) => (file.batches[0].og = 5), /^Batch 1: og must be/],
   ['FG above OG', (file) => Object.assign(file.batches[0], { og: 1.04, fg: 1.05 }), /fg must be/],
   ['an impossible timestamp', (file) => (file.batches[0].updatedAt = 'soon'), /updatedAt/],
