@@ -1,0 +1,44 @@
+import { useDeferredValue, useEffect, useMemo } from 'react';
+
+import type { Batch } from '@/domain/batch';
+import { getSearchText } from '@/domain/batch-keys';
+import { type BatchCriteria, filterBatches, sortBatches } from '@/domain/batch-query';
+import { useBatches, useStoreState, useToday } from '@/store/hooks';
+
+const INDEXING_START_DELAY_MS = 500;
+const INDEXING_INTERVAL_MS = 20;
+const BATCHES_PER_INDEXING_STEP = 150;
+
+/** Fills the search text cache in short steps, so that the first keystroke does not have to. */
+function useSearchIndexing(batches: readonly Batch[]): void {
+  useEffect(() => {
+    function indexFrom(startIndex: number): void {
+      const endIndex = startIndex + BATCHES_PER_INDEXING_STEP;
+      for (const batch of batches.slice(startIndex, endIndex)) getSearchText(batch);
+      if (endIndex < batches.length) {
+        timer = setTimeout(() => indexFrom(endIndex), INDEXING_INTERVAL_MS);
+      }
+    }
+    let timer = setTimeout(() => indexFrom(0), INDEXING_START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [batches]);
+}
+
+/** Sorts only when the log or the order changes, and filters after the keystroke is drawn. */
+export function useVisibleBatches(criteria: BatchCriteria): readonly Batch[] {
+  const batches = useBatches();
+  const today = useToday();
+  const sortField = useStoreState((state) => state.settings.sortField);
+  const sortDirection = useStoreState((state) => state.settings.sortDirection);
+  const deferredCriteria = useDeferredValue(criteria);
+  useSearchIndexing(batches);
+
+  const sortedBatches = useMemo(
+    () => sortBatches(batches, sortField, sortDirection),
+    [batches, sortField, sortDirection],
+  );
+  return useMemo(
+    () => filterBatches(sortedBatches, deferredCriteria, today),
+    [sortedBatches, deferredCriteria, today],
+  );
+}
