@@ -1,4 +1,11 @@
-import type { Method, Milestone, MilestoneKind, Status, TastingNote } from './batch';
+import {
+  type Method,
+  type Milestone,
+  MILESTONE_KINDS,
+  type MilestoneKind,
+  type Status,
+  type TastingNote,
+} from './batch';
 
 export const METHOD_LABELS: Record<Method, string> = {
   extract: 'Extract',
@@ -39,3 +46,6 @@ export const TASTING_ASPECT_LABELS: Record<TastingAspect, string> = {
 export function getMilestoneLabel({ label, kind }: Pick<Milestone, 'label' | 'kind'>): string {
   return label || MILESTONE_KIND_LABELS[kind];
 }
+
+/** The kinds that a brewer can choose. The brew day is the batch's `brewDate`, not a milestone. */
+export const SELECTABLE_MILESTONE_KINDS = MILESTONE_KINDS.filter((kind) => kind !== 'brew');

@@ -99,3 +99,13 @@ export function shiftUndoneMilestones<T extends Pick<Milestone, 'done' | 'dueDat
       : { ...milestone, dueDate: addCalendarDays(milestone.dueDate, dayCount) },
   );
 }
+
+/** Appends the suggested Bottle milestone unless a Bottle or Keg milestone exists. */
+export function addSuggestedBottling(
+  milestones: Milestone[],
+  brewDate: CalendarDate,
+  id: string,
+): Milestone[] {
+  if (milestones.some(({ kind }) => isPackagingKind(kind))) return milestones;
+  return [...milestones, createMilestone(id, 'bottle', addCalendarDays(brewDate, DAYS_TO_BOTTLE))];
+}
