@@ -1,5 +1,32 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
+import { RowCard } from '@/components/card';
+import { TabHeader } from '@/components/headers';
+import { Row } from '@/components/row';
+import { Screen, ScreenScrollView } from '@/components/screen';
+
+import { AppearanceSection } from './appearance-section';
+import { BackupSection } from './backup/backup-section';
+import { DataSection } from './data-section';
+import { RemindersSection } from './reminders-section';
+import { UnitsSection } from './units-section';
+
 export function SettingsScreen(): ReactNode {
-  return null;
+  return (
+    <Screen>
+      <TabHeader title="Settings" />
+      <ScreenScrollView>
+        <AppearanceSection />
+        <RemindersSection />
+        <BackupSection />
+        <DataSection />
+        <UnitsSection />
+        <RowCard>
+          <Row icon={Info} title="About" onPress={() => router.navigate('/about')} />
+        </RowCard>
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { WortCorrectionScreen as default } from '@/features/settings/wort-correction-screen';
