@@ -2,7 +2,7 @@ import type { BarSeriesOption, LineSeriesOption, PieSeriesOption } from 'echarts
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption, EChartsType } from 'echarts/core';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Text } from '../text';
 import { useChartLibrary } from './use-chart-library';
@@ -22,7 +22,10 @@ interface ChartProps {
 }
 
 // Charts are static. That satisfies Reduce Motion, and SvgChart re-renders in full on each frame.
-const BASE_OPTION: ChartOption = { animation: false, textStyle: { fontFamily: 'system-ui' } };
+const BASE_OPTION: ChartOption = {
+  animation: false,
+  textStyle: { fontFamily: Platform.OS === 'ios' ? 'System' : 'system-ui' },
+};
 
 /** An ECharts drawing that fills the width of its parent. */
 export function Chart({ summary, ...drawingProps }: ChartProps): ReactNode {

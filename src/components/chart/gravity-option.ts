@@ -9,8 +9,10 @@ import type { Theme } from '@/theme/theme';
 
 import type { ChartOption } from './chart';
 
-export interface GravitySeries {
+interface GravitySeries {
   name: string;
+  /** One letter, drawn after the last point, so that colour is not the only identifier. */
+  endLabel?: string;
   color: string;
   /** In ascending order of `day`. */
   points: readonly { day: number; gravity: number }[];
@@ -53,7 +55,7 @@ export function createGravityOption(
   );
   const labelStyle = { color: colors.textMuted, fontSize: FONT_SIZE };
 
-  const gravityLines = series.map(({ color, points }): LineSeriesOption => ({
+  const gravityLines = series.map(({ color, points, endLabel }): LineSeriesOption => ({
     data: points.map(({ day, gravity }) => [day, toDisplayGravity(gravity)]),
     showSymbol: points.length <= MAX_MARKER_COUNT,
     symbol: 'circle',
@@ -61,6 +63,14 @@ export function createGravityOption(
     itemStyle: { color: colors.surface, borderColor: color, borderWidth: 2 },
     lineStyle: { color, width: 2.5, join: 'round' },
     areaStyle: series.length === 1 ? { color, opacity: 0.12, origin: 'start' } : undefined,
+    endLabel: {
+      show: endLabel !== undefined,
+      formatter: () => endLabel ?? '',
+      color: colors.text,
+      fontSize: FONT_SIZE,
+      fontWeight: 600,
+      distance: 7,
+    },
     z: 4,
   }));
 

@@ -1,0 +1,1 @@
+export { StyleRatingsScreen as default } from '@/features/stats/group-list-screens';

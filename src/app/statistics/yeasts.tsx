@@ -1,0 +1,1 @@
+export { YeastsScreen as default } from '@/features/stats/group-list-screens';

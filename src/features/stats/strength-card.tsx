@@ -1,0 +1,25 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { type AbvBin, formatAbvBin } from '@/domain/statistics/abv-histogram';
+import { describeStrength } from '@/domain/statistics/findings';
+
+import { ChartCard } from './chart-card';
+import { ColumnChart } from './column-chart';
+
+export function StrengthCard({ bins }: { bins: readonly AbvBin[] }): ReactNode {
+  const rows = useMemo(
+    () => [
+      bins.map((bin) => ({
+        name: `${formatAbvBin(bin)} ABV`,
+        axisLabel: `${bin.minAbv}%`,
+        batches: bin.batches,
+      })),
+    ],
+    [bins],
+  );
+  return (
+    <ChartCard title="Strength" finding={describeStrength(bins)}>
+      <ColumnChart rows={rows} rowHeight={124} summary="Bar chart of batches by strength" />
+    </ChartCard>
+  );
+}
