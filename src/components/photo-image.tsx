@@ -1,26 +1,48 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '@/domain/batch';
 import { getThumbnailFileName } from '@/domain/photo-files';
 import { useServices } from '@/services/services-context';
+import { spacing } from '@/theme/theme';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
+
+import { Text } from './text';
+
+/** Fills its parent. A thumbnail has room for the icon only. */
+function MissingPhoto({ isThumbnail }: { isThumbnail: boolean }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      <ImageOff size={isThumbnail ? 22 : 40} strokeWidth={1.6} color={colors.textMuted} />
+      {isThumbnail ? null : (
+        <Text variant="secondary" color="textMuted" isCentered style={styles.message}>
+          This photo’s file is missing. A backup may still have it.
+        </Text>
+      )}
+    </View>
+  );
+}
 
 interface PhotoImageProps {
   photo: Photo;
   /** Loads the thumbnail, and the full photo only if that fails. */
   isThumbnail?: boolean;
-  contentFit?: ImageContentFit;
-  /** Displayed when the photo's file is missing or damaged. */
-  fallback: ReactNode;
+  /** Decodes every pixel instead of as many as the view's size needs. */
+  isZoomable?: boolean;
+  /** Displayed when the photo's file is missing or damaged. Defaults to a placeholder. */
+  fallback?: ReactNode;
 }
 
 /** Fills its parent. Decorative: the parent provides the accessibility label. */
 export function PhotoImage({
   photo,
   isThumbnail = false,
-  contentFit = 'cover',
-  fallback,
+  isZoomable = false,
+  fallback = <MissingPhoto isThumbnail={isThumbnail} />,
 }: PhotoImageProps): ReactNode {
   const { fileStorage } = useServices();
   const [failedNames, setFailedNames] = useState<readonly string[]>([]);
@@ -33,7 +55,8 @@ export function PhotoImage({
       recyclingKey={name}
       // A disk cache would keep a copy of a photo after the brewer deletes it.
       cachePolicy="memory"
-      contentFit={contentFit}
+      contentFit="cover"
+      allowDownscaling={!isZoomable}
       accessible={false}
       accessibilityLabel=""
       onError={() => setFailedNames((names) => [...names, name])}
@@ -41,3 +64,13 @@ export function PhotoImage({
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+  message: { maxWidth: 240 },
+}));

@@ -1,0 +1,1 @@
+export { CompetitionEntryScreen as default } from '@/features/competition-entry/competition-entry-screen';
