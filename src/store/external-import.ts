@@ -25,6 +25,8 @@ export async function readExternalFile(store: Store, file: AppFile): Promise<Pre
     import('@/formats/external/parse-external-file'),
     readBytes(0, sizeBytes),
   ]);
+  // Parsing blocks the thread, so the caller's progress state gets a turn to render first.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   return parseExternalFile(bytes);
 }
 

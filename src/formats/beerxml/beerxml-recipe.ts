@@ -70,11 +70,8 @@ export function readRecipe(recipe: SourceNode): Recipe {
       minutes: getPositiveNumber(node, 'TIME'),
     })),
     yeasts: getRecords(recipe, 'YEAST').map((node) => ({
-      name: formatYeastName(
-        getText(node, 'NAME'),
-        getText(node, 'LABORATORY'),
-        getText(node, 'PRODUCT_ID'),
-      ),
+      name: formatYeastName(getText(node, 'NAME'), getText(node, 'PRODUCT_ID')),
+      supplier: getText(node, 'LABORATORY'),
       amount: null,
     })),
     mashSteps: getRecords(getChild(recipe, 'MASH'), 'MASH_STEP').map((node) => ({

@@ -69,11 +69,8 @@ export function readRecipe(recipe: SourceNode): Recipe {
       };
     }),
     yeasts: getChildren(recipe, 'yeasts').map((node) => ({
-      name: formatYeastName(
-        getText(node, 'name'),
-        getText(node, 'laboratory'),
-        getText(node, 'productId'),
-      ),
+      name: formatYeastName(getText(node, 'name'), getText(node, 'productId')),
+      supplier: getText(node, 'laboratory'),
       amount: readAmountText(node),
     })),
     mashSteps: readSteps(getChild(recipe, 'mash'), 1),

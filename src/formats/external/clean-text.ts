@@ -1,4 +1,3 @@
-// eslint-disable-next-line no-control-regex -- these are the characters to remove
 const CONTROL_CHARACTERS_PATTERN = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/g;
 /** Combining accents, Hangul jamo and kana voicing marks: the output of NFD. */
 const DECOMPOSED_PATTERN = /[\u0300-\u036f\u1100-\u11ff\u3099\u309a]/;

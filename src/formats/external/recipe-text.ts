@@ -9,6 +9,7 @@ export type Amount = { kilograms: number } | { text: string };
 export interface Ingredient {
   name: string;
   amount: Amount | null;
+  supplier?: string;
   /** Such as 'boil' or 'dry hop'. */
   use?: string;
   minutes?: number | null;
@@ -61,12 +62,13 @@ function formatDuration(minutes: number | null | undefined): string {
 }
 
 function formatIngredient(ingredient: Ingredient, units: UnitSystem): string {
-  const { name, amount, use = '', minutes, alphaAcidPercent } = ingredient;
+  const { name, amount, supplier = '', use = '', minutes, alphaAcidPercent } = ingredient;
   const amountText =
     amount && ('text' in amount ? amount.text : formatWeight(amount.kilograms, units));
   return joinParts(
     [
       joinParts([amountText, name], ' '),
+      supplier,
       alphaAcidPercent ? `${roundToDecimals(alphaAcidPercent, 1)}% AA` : '',
       joinParts([use.toLowerCase(), formatDuration(minutes)], ' '),
     ],
@@ -116,10 +118,8 @@ export function formatRecipe(recipe: Recipe, estimates: Estimates, settings: Set
   return joinParts([...sections, formatEstimates(estimates, settings)], '\n\n');
 }
 
-/** Adds the laboratory and product id where `name` lacks them: 'Safale' alone names no strain. */
-export function formatYeastName(name: string, laboratory: string, productId: string): string {
-  const isMissing = (part: string): boolean =>
-    /\w/.test(part) && !name.toLowerCase().includes(part.toLowerCase());
-  const details = joinParts([laboratory, productId].filter(isMissing), ' ');
-  return name && details ? `${name} (${details})` : name || details;
+/** Adds the product id where `name` lacks it: 'Safale' alone names no strain. */
+export function formatYeastName(name: string, productId: string): string {
+  const isIdMissing = /\w/.test(productId) && !name.toLowerCase().includes(productId.toLowerCase());
+  return joinParts([name, isIdMissing && productId], ' ');
 }

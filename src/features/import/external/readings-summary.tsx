@@ -1,0 +1,48 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { Card } from '@/components/card';
+import { GravityChart } from '@/components/chart/gravity-chart';
+import { Text } from '@/components/text';
+import { createBatchDraft } from '@/domain/batch-draft';
+import { getCalendarDateOf } from '@/domain/calendar-date';
+import { formatGravity } from '@/domain/format-figures';
+import { getGravityCurve, getTemperatureCurve } from '@/domain/gravity-curve';
+import { type ImportedReading, PLACEHOLDER_ID } from '@/formats/external/import-types';
+import { useDateFormatter, useSettings } from '@/store/hooks';
+import { useTheme } from '@/theme/use-theme';
+
+/** The curve of a hydrometer log, so that the brewer can tell which batch it belongs to. */
+export function ReadingsSummary({ readings }: { readings: ImportedReading[] }): ReactNode {
+  const { colors } = useTheme();
+  const { gravityUnit } = useSettings();
+  const { formatDate } = useDateFormatter();
+  const curves = useMemo(() => {
+    const batch = {
+      ...createBatchDraft({ name: '', readings }),
+      id: PLACEHOLDER_ID,
+      createdAt: '',
+      updatedAt: '',
+    };
+    return {
+      series: [{ name: 'Gravity', color: colors.accent, points: getGravityCurve(batch) }],
+      temperaturePoints: getTemperatureCurve(batch),
+    };
+  }, [readings, colors.accent]);
+
+  const [first, last] = [readings[0], readings.at(-1)];
+  if (!first || !last) return null;
+  const describeReading = ({ gravity, takenAt }: ImportedReading): string =>
+    `${formatGravity(gravity, gravityUnit)} on ${formatDate(getCalendarDateOf(takenAt), 'shortWithYear')}`;
+  const summary =
+    first === last
+      ? describeReading(first)
+      : `From ${describeReading(first)} to ${describeReading(last)}`;
+  return (
+    <Card>
+      <Text variant="secondary" isBold>
+        {summary}
+      </Text>
+      <GravityChart {...curves} summary={summary} />
+    </Card>
+  );
+}
