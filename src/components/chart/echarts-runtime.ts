@@ -6,7 +6,7 @@ import { install as grid } from 'echarts/lib/component/grid/installSimple.js';
 
 import type { ChartSurface } from '@/services/native-views';
 
-/** This module evaluates ECharts, so import it dynamically. */
+/** Importing this module evaluates ECharts. Reach it through `useChartLibrary`. */
 export function createChart(
   renderer: ChartSurface['renderer'],
   element: HTMLElement,
