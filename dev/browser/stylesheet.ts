@@ -4,6 +4,7 @@ import { createElement } from './dom';
 
 type ColorName = 'surface' | 'surfaceMuted' | 'border' | 'text' | 'textMuted' | 'danger';
 
+const FONT_STACK = "-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif";
 const INTER_FACES = { 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold' };
 
 function getColor(name: ColorName): string {
@@ -18,9 +19,11 @@ const fontRules = Object.entries(INTER_FACES).map(
 
 const standInRules = `
   :root { color-scheme: light dark; }
+  /* The navigator asks for system-ui, which cannot be aliased. */
+  [style*='system-ui'] { font-family: ${FONT_STACK} !important; }
   .stand-in-dialog, .stand-in-menu, .stand-in-toast, .stand-in-date-picker {
     box-sizing: border-box; outline: none; pointer-events: auto;
-    font: 16px/1.35 -apple-system, 'Segoe UI', Roboto, sans-serif;
+    font: 16px/1.35 ${FONT_STACK};
     color: ${getColor('text')}; background: ${getColor('surface')};
     border: 1px solid ${getColor('border')};
   }

@@ -44,7 +44,7 @@ async function saveSideBySide(page: Page, images: Buffer[], width: number, name:
     (image) => `<img width="${width}" src="data:image/png;base64,${image.toString('base64')}">`,
   );
   await sheet.setContent(
-    `<body style="display: flex; gap: 16px; width: max-content; margin: 0; padding: 16px; background: #cfc6b8">${imageTags.join('')}</body>`,
+    `<!doctype html><body style="display: flex; align-items: start; gap: 16px; width: max-content; margin: 0; padding: 16px; background: #cfc6b8">${imageTags.join('')}</body>`,
     { waitUntil: 'load' },
   );
   await sheet.locator('body').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
