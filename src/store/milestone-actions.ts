@@ -1,3 +1,4 @@
+import type { Batch } from '@/domain/batch';
 import { addCalendarDays } from '@/domain/calendar-date';
 import {
   applyMilestone,
@@ -6,9 +7,22 @@ import {
   isPackagingKind,
   setMilestoneDone,
 } from '@/domain/milestones';
+import { getBottlingWarning } from '@/domain/readiness-text';
 
 import { findBatch, updateBatch } from './batch-actions';
 import type { Store } from './store';
+
+/** Resolves to true without a question when the batch gives no reason for one. */
+async function confirmBottling({ services }: Store, batch: Batch): Promise<boolean> {
+  const warning = getBottlingWarning(batch);
+  if (warning === null) return true;
+  return services.dialogs.confirm({
+    title: 'Has it finished fermenting?',
+    message: warning,
+    confirmLabel: 'Mark as bottled',
+    cancelLabel: 'Not yet',
+  });
+}
 
 async function offerReadyMilestone(store: Store, batchId: string): Promise<void> {
   const { dialogs, system } = store.services;
@@ -35,8 +49,12 @@ export async function tickMilestone(
   milestoneId: string,
   done: boolean,
 ): Promise<void> {
-  const milestone = findBatch(store, batchId)?.milestones.find(({ id }) => id === milestoneId);
-  if (!milestone || milestone.done === done) return;
+  const initialBatch = findBatch(store, batchId);
+  const milestone = initialBatch?.milestones.find(({ id }) => id === milestoneId);
+  if (!initialBatch || !milestone || milestone.done === done) return;
+
+  const isBottling = done && milestone.kind === 'bottle';
+  if (isBottling && !(await confirmBottling(store, initialBatch))) return;
 
   const batch = await updateBatch(store, batchId, (currentBatch) =>
     setMilestoneDone(currentBatch, milestoneId, done, store.state.today),

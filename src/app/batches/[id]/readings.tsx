@@ -1,0 +1,1 @@
+export { ReadingListScreen as default } from '@/features/reading/reading-list-screen';

@@ -1,0 +1,1 @@
+export { PrimingScreen as default } from '@/features/priming/priming-screen';
