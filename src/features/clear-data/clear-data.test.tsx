@@ -33,3 +33,9 @@ test('reports a failure and retains the log', async () => {
   expect(app.services.dialogs.alerts).toMatchObject([{ title: 'Couldn’t clear your data' }]);
   expect(await app.readStoredBatches()).toHaveLength(1);
 });
+
+test('offers to export first', async () => {
+  const app = await renderSheet();
+  await app.press('button', 'Export first');
+  expect(app.getPathname()).toBe('/export');
+});

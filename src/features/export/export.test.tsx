@@ -26,7 +26,7 @@ test('shares a dated JSON file with photos by default', async () => {
 
 test('omits photos when they are switched off', async () => {
   const app = await renderExport();
-  await fireEvent(screen.getByRole('switch', { name: 'Include photos' }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Include photos'), 'valueChange', false);
   await app.press('button', 'Export 1 batch');
   expect(readSharedJson(app).photos).toEqual([]);
 });

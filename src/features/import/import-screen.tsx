@@ -17,7 +17,7 @@ import { ImportStart } from './import-start';
 
 type Step =
   | { kind: 'start' }
-  /** A backup that Restore copied to the temporary directory. */
+  /** A backup that Restore copied to the temporary directory. This screen deletes it. */
   | { kind: 'restore'; file: AppFile }
   | { kind: 'picked'; file: AppFile; displayName: string; isBackup: boolean }
   | { kind: 'result'; summary: string };
@@ -39,9 +39,9 @@ export function ImportScreen(): ReactNode {
   const [step, setStep] = useState(() => getInitialStep(fileName));
   const [isPicking, setIsPicking] = useState(false);
 
-  // The copy of a picked file can take hundreds of megabytes, so it is deleted with its step.
+  // The file is a copy and can take hundreds of megabytes, so it is deleted with its step.
   useEffect(() => {
-    if (step.kind !== 'picked') return;
+    if (!('file' in step)) return;
     return () => void runCleanup(() => fileStorage.deleteFile(step.file));
   }, [step, fileStorage]);
 
