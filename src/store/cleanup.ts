@@ -26,7 +26,7 @@ export async function deleteFiles(
   for (const name of fileNames) await services.fileStorage.deleteFile({ directory, name });
 }
 
-export async function emptyDirectory(store: Store, directory: AppDirectory): Promise<void> {
+async function emptyDirectory(store: Store, directory: AppDirectory): Promise<void> {
   await deleteFiles(store, directory, await store.services.fileStorage.listFileNames(directory));
 }
 
