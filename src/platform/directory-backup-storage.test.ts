@@ -64,7 +64,7 @@ describe('destination', () => {
     [ON_DEVICE_URI, 'Beer', true],
     ['content://com.android.providers.downloads.documents/tree/msd%3A1', 'Downloads', true],
     [DRIVE_URI, 'Google Drive', false],
-    ['content://org.example.documents/tree/1', 'Your chosen folder', false],
+    ['content://org.example.documents/tree/1', 'your chosen folder', false],
   ])('describes %s as %s after a restart', async (uri, name, isOnDevice) => {
     await chooseDirectory(uri);
     const destination = await createDirectoryBackupStorage(keyValueStorage).getDestination();

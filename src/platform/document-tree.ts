@@ -19,11 +19,11 @@ function hasAuthority(directory: Directory, authority: string): boolean {
 export function describeDirectory(directory: Directory): { name: string; isOnDevice: boolean } {
   if (hasAuthority(directory, EXTERNAL_STORAGE_AUTHORITY)) {
     const nameWithoutVolume = directory.name.replace(/^[^:]*:/, '');
-    return { name: nameWithoutVolume || 'Phone storage', isOnDevice: true };
+    return { name: nameWithoutVolume || 'phone storage', isOnDevice: true };
   }
   if (hasAuthority(directory, DOWNLOADS_AUTHORITY)) return { name: 'Downloads', isOnDevice: true };
   const isGoogleDrive = hasAuthority(directory, GOOGLE_DRIVE_AUTHORITY);
-  return { name: isGoogleDrive ? 'Google Drive' : 'Your chosen folder', isOnDevice: false };
+  return { name: isGoogleDrive ? 'Google Drive' : 'your chosen folder', isOnDevice: false };
 }
 
 /**

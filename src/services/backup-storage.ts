@@ -1,14 +1,17 @@
 import type { AppFile } from './file-storage';
 
 export type BackupDestination =
-  /** `isOnDevice` is true when the destination would be lost with the phone. */
+  /** `name` completes "Saved to". `isOnDevice` is true when it would be lost with the phone. */
   | { kind: 'ready'; name: string; isOnDevice: boolean }
   /** The brewer has to pick a directory, or pick it again. */
   | { kind: 'notChosen' }
   /** `reason` is written for the brewer. */
   | { kind: 'unavailable'; reason: string };
 
-/** Every method except `chooseDestination` rejects after a timeout instead of hanging. */
+/**
+ * A file transfer rejects after a timeout instead of hanging, as does every iCloud call. Android's
+ * other directory calls are synchronous and have no timeout.
+ */
 export interface BackupStorage {
   /** The name of the feature in Settings, such as 'iCloud backup'. */
   title: string;
@@ -17,9 +20,9 @@ export interface BackupStorage {
   chooseDestination?: () => Promise<boolean>;
   /** `backupName` must be new. */
   writeBackup(source: AppFile, backupName: string): Promise<void>;
-  /** All file names at the destination, in no guaranteed order. */
+  /** All file names at the destination, the brewer's own files included, in any order. */
   listBackupNames(): Promise<string[]>;
-  /** `destination` must not exist. */
+  /** `destination` must not exist. A `UserError` means that the backup is not readable now. */
   readBackup(backupName: string, destination: AppFile): Promise<void>;
   deleteBackup(backupName: string): Promise<void>;
 }
