@@ -16,18 +16,22 @@ import { replaceLog } from './replace-log';
 import type { Store } from './store';
 import { openByteSource } from './transfer/read-export';
 
+type Parsers = typeof import('@/formats/external/parse-external-file');
+
+/** Keeps the parsers and their libraries out of the launch. */
+function loadParsers(): Parsers {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates it on first use.
+  return require('@/formats/external/parse-external-file') as Parsers;
+}
+
 /** Reads and tokenizes a file from another app, and writes nothing. Rejects with `ImportError`. */
 export async function readExternalFile(store: Store, file: AppFile): Promise<PreviewBuilder> {
   const { sizeBytes, readBytes } = await openByteSource(store, file);
   assertFileSizeAllowed(sizeBytes);
-  // The parsers and their libraries are evaluated here, not at launch.
-  const [{ parseExternalFile }, bytes] = await Promise.all([
-    import('@/formats/external/parse-external-file'),
-    readBytes(0, sizeBytes),
-  ]);
+  const bytes = await readBytes(0, sizeBytes);
   // Parsing blocks the thread, so the caller's progress state gets a turn to render first.
   await new Promise((resolve) => setTimeout(resolve, 0));
-  return parseExternalFile(bytes);
+  return loadParsers().parseExternalFile(bytes);
 }
 
 /** Returns the batches that the log lacks. The key of a row of this app's CSV is the batch's id. */

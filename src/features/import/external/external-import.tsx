@@ -6,13 +6,13 @@ import { goBack } from '@/components/navigation';
 import { TaskFailure } from '@/components/task-failure';
 import { TaskProgress } from '@/components/task-progress';
 import { useCancelableTask } from '@/components/use-cancelable-task';
+import { getUserMessage } from '@/domain/user-error';
 import { ImportError } from '@/formats/external/import-error';
 import type { PreviewBuilder } from '@/formats/external/import-types';
 import type { AppFile } from '@/services/file-storage';
 import { readExternalFile } from '@/store/external-import';
 import { useStore } from '@/store/hooks';
 
-import { ImportFailure } from '../import-failure';
 import { FilePreview } from './file-preview';
 
 interface ExternalImportProps {
@@ -36,14 +36,18 @@ export function ExternalImport({ file, ...previewProps }: ExternalImportProps): 
     });
   }, [start, store, file]);
 
-  if (failure?.error instanceof ImportError) {
+  if (failure) {
+    const { error } = failure;
     return (
-      <TaskFailure icon={FileX} title={failure.error.heading} message={failure.error.message}>
+      <TaskFailure
+        icon={FileX}
+        title={error instanceof ImportError ? error.heading : 'Couldn’t read this file'}
+        message={getUserMessage(error, 'Export it again, or choose another.')}
+      >
         <Button label="Choose another file" onPress={onChooseAnother} />
       </TaskFailure>
     );
   }
-  if (failure) return <ImportFailure error={failure.error} onChooseAnother={onChooseAnother} />;
   if (buildPreview) return <FilePreview buildPreview={buildPreview} {...previewProps} />;
   return status && <TaskProgress {...status} message={displayName} onCancel={goBack} />;
 }
