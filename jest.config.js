@@ -18,6 +18,8 @@ const UNTRANSPILED_PACKAGES = [
   'yocto-queue',
   '@noble',
   'entities',
+  'fast-check',
+  'pure-rand',
 ];
 
 const SETUP_FILES = ['<rootDir>/test/support/polyfill-node-20.js'];

@@ -30,7 +30,7 @@ function BatchOption({ batch, onPress }: { batch: Batch; onPress: () => void }):
     .filter(Boolean)
     .join(' · ');
   return (
-    <Touchable aria-label={`${batch.name}, ${detail}`} onPress={onPress} style={styles.option}>
+    <Touchable onPress={onPress} style={styles.option}>
       <BatchThumbnail batch={batch} size={48} />
       <View style={styles.text}>
         <Text variant="cardTitle" numberOfLines={1}>

@@ -50,8 +50,8 @@ export function TopBar({
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailingSide]}>
-        <View style={styles.actions}>{trailing}</View>
+      <View style={styles.side}>
+        <View style={[styles.actions, styles.trailingActions]}>{trailing}</View>
       </View>
     </View>
   );
@@ -69,8 +69,8 @@ const styles = StyleSheet.create({
   tabBar: { flexWrap: 'wrap' },
   largeTitle: { flexGrow: 1 },
   // Sides never shrink, so a long title is truncated instead of covering an action.
-  side: { flexGrow: 1, minWidth: 72, alignItems: 'flex-start' },
-  trailingSide: { alignItems: 'flex-end' },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  side: { flexGrow: 1 },
+  trailingActions: { justifyContent: 'flex-end' },
+  actions: { minWidth: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
 });

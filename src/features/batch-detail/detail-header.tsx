@@ -87,22 +87,24 @@ export function DetailHeader({ batch, status }: DetailHeaderProps): ReactNode {
           <Text variant="secondary" color="textMuted" style={styles.subtitle}>
             {subtitle.join(' · ')}
           </Text>
-          <ChipGroup>
-            {batch.tagNames.map((tagName) => (
-              <Chip key={tagName} label={tagName} />
-            ))}
-            <AddPhotoButton batch={batch} />
-          </ChipGroup>
         </View>
         {hasPhotos ? null : (
           <View style={styles.glass}>
             <BeerGlass
               colorSrm={getDisplaySrm(batch)}
-              height={128}
+              height={104}
               isEmpty={status === 'planned'}
             />
           </View>
         )}
+      </View>
+      <View style={styles.chips}>
+        <ChipGroup>
+          {batch.tagNames.map((tagName) => (
+            <Chip key={tagName} label={tagName} />
+          ))}
+          <AddPhotoButton batch={batch} />
+        </ChipGroup>
       </View>
     </View>
   );
@@ -113,11 +115,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
   },
+  chips: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   text: { flex: 1 },
   statusLine: { flexDirection: 'row' },
   statusTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   subtitle: { marginBottom: spacing.xs },
-  glass: { paddingTop: spacing.md, paddingRight: spacing.sm },
+  glass: { paddingTop: spacing.sm, paddingRight: spacing.sm },
 });

@@ -25,18 +25,16 @@ function NoteCard({ batch, note }: { batch: Batch; note: TastingNote }): ReactNo
   const ageDays = getDayNumber(batch, note.date) ?? 0;
   const dateText = formatDay(note.date) + (ageDays > 0 ? ` · ${formatDuration(ageDays)} old` : '');
   const aspects = TASTING_ASPECTS.filter((aspect) => note[aspect] !== '');
-  const spokenAspects = aspects.map(
-    (aspect) => `${TASTING_ASPECT_LABELS[aspect]}: ${note[aspect]}`,
-  );
   return (
     <Touchable
-      aria-label={[`Tasting note, rated ${note.rating}`, dateText, ...spokenAspects].join(', ')}
       accessibilityHint="Edits the note"
       onPress={() => openSheet('tasting-note', { batchId: batch.id, noteId: note.id })}
     >
       <Card style={styles.note}>
         <View style={styles.line}>
-          <RatingStars rating={note.rating} starSize={18} />
+          <View role="img" aria-label={`Rated ${note.rating}`}>
+            <RatingStars rating={note.rating} starSize={18} />
+          </View>
           <Text variant="secondary" color="textMuted">
             {dateText}
           </Text>

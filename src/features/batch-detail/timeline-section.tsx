@@ -23,6 +23,7 @@ import { tickMilestone } from '@/store/milestone-actions';
 import { spacing } from '@/theme/theme';
 
 import { TimelineRow } from './timeline-row';
+import { useChangeStatus } from './use-change-status';
 
 interface RowPosition {
   isFirst: boolean;
@@ -32,6 +33,7 @@ interface RowPosition {
 function BrewDayRow({ batch, status, ...position }: TimelineProps & RowPosition): ReactNode {
   const { formatDay, formatRelativeDay } = useDateFormatter();
   const { brewDate } = batch;
+  const changeStatus = useChangeStatus(batch);
   const isDone = status !== 'planned';
   const timingText = brewDate && (isDone ? 'Day 0' : capitalize(formatRelativeDay(brewDate)));
   return (
@@ -42,6 +44,7 @@ function BrewDayRow({ batch, status, ...position }: TimelineProps & RowPosition)
       timingText={timingText ?? ''}
       isDone={isDone}
       onEdit={() => openSheet('reschedule', { batchId: batch.id })}
+      onToggle={isDone ? undefined : () => changeStatus('brewing')}
       {...position}
     />
   );

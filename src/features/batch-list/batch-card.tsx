@@ -46,7 +46,6 @@ export const BatchCard = memo(function BatchCard({
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected ?? undefined}
-        aria-label={content.accessibilityLabel}
         onPress={() => onPress(batch.id)}
         onLongPress={() => onLongPress(batch.id)}
         style={styles.summary}
@@ -70,7 +69,11 @@ export const BatchCard = memo(function BatchCard({
               </Text>
             ) : null}
             {content.rating === null ? null : (
-              <View style={styles.inline}>
+              <View
+                role="img"
+                aria-label={`Rated ${formatRating(content.rating)}`}
+                style={styles.inline}
+              >
                 <RatingStars rating={content.rating} />
                 <Text variant="secondary" isBold>
                   {formatRating(content.rating)}

@@ -3,8 +3,8 @@ import { getBatchFigures } from '@/domain/batch-figures';
 import type { CalendarDate } from '@/domain/calendar-date';
 import { calculateFermentationProgress } from '@/domain/expected-gravity';
 import type { DateFormatter } from '@/domain/format-dates';
-import { formatAbv, formatGravity, formatRating } from '@/domain/format-figures';
-import { getMilestoneLabel, METHOD_LABELS, STATUS_LABELS } from '@/domain/labels';
+import { formatAbv, formatGravity } from '@/domain/format-figures';
+import { getMilestoneLabel, METHOD_LABELS } from '@/domain/labels';
 import { formatDueTiming } from '@/domain/milestone-timing';
 import { findNextMilestone } from '@/domain/milestones';
 import type { GravityUnit } from '@/domain/settings';
@@ -26,7 +26,6 @@ export interface CardContent {
   progress: number | null;
   nextStep: NextStep | null;
   award: string | null;
-  accessibilityLabel: string;
 }
 
 interface CardContext {
@@ -72,15 +71,6 @@ export function buildCardContent(batch: Batch, context: CardContext): CardConten
   const timingText = getTimingText(batch, status, context);
   const award = batch.competitionEntries.findLast((entry) => entry.award !== '')?.award ?? null;
   const isInProgress = isActiveStatus(status) && isGravityProvisional;
-  const spokenParts = [
-    batch.name,
-    subtitle,
-    STATUS_LABELS[status],
-    abvText && `${abvText} ABV`,
-    rating !== null && `rated ${formatRating(rating)}`,
-    timingText,
-    award,
-  ];
   return {
     status,
     subtitle,
@@ -90,6 +80,5 @@ export function buildCardContent(batch: Batch, context: CardContext): CardConten
     award,
     progress: isInProgress ? calculateFermentationProgress(batch) : null,
     nextStep: status === 'planned' ? null : getNextStep(batch, context),
-    accessibilityLabel: spokenParts.filter(Boolean).join(', '),
   };
 }

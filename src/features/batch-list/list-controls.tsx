@@ -41,7 +41,7 @@ export function ListControls({ criteria, onChange }: ListControlsProps): ReactNo
         <View style={styles.search}>
           <SearchField
             label="Search batches"
-            placeholder="Search name, style, notes"
+            placeholder="Search your batches"
             value={criteria.query}
             onChange={(query) => onChange({ query })}
           />

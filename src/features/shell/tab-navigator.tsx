@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text } from '@/components/text';
 import { useTheme } from '@/theme/use-theme';
 
 const TABS = [
@@ -26,11 +27,7 @@ export function TabNavigator(): ReactNode {
         headerShown: false,
         // A hidden tab would otherwise recompute its calendar or charts after every edit.
         freezeOnBlur: true,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
     >
@@ -41,6 +38,16 @@ export function TabNavigator(): ReactNode {
           options={{
             title,
             tabBarAccessibilityLabel: title,
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="caption"
+                color={focused ? 'accent' : 'textMuted'}
+                isBold={focused}
+                maxFontSizeMultiplier={1.15}
+              >
+                {title}
+              </Text>
+            ),
             tabBarIcon: ({ focused }) => (
               <Icon size={23} color={focused ? colors.accent : colors.textMuted} />
             ),
