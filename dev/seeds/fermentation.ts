@@ -31,6 +31,7 @@ export const seed: Seed = ({ today }) => {
         status: 'fermenting',
         ageDays: 12,
         og: 1.052,
+        recipe: '4.4 kg Maris Otter\n40 g Cascade, 10 min',
         milestones: [{ kind: 'bottle', day: 14 }],
         ...fields,
       },

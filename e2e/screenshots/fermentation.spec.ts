@@ -7,7 +7,7 @@ const SEED = { seed: 'fermentation' };
 const DETAIL_STATES = {
   'no-readings': 'Got a hydrometer?',
   'one-reading': 'Needs more readings',
-  stable: 'Stable for 3 days',
+  stable: 'Gravity is stable',
   stuck: 'Stable but high',
   'no-og': 'Gravity has stopped changing',
   logged: '2,000 readings',
@@ -91,7 +91,6 @@ test('priming sheet', async ({ page }) => {
   await expect(page.getByText('Add 123 g of table sugar')).toBeVisible();
   await captureScreen(page, 'priming');
   await page.getByLabel('Volume', { exact: true }).fill('');
-  await page.getByLabel('Beer temperature').focus();
   await expect(page.getByText('Enter the volume')).toBeVisible();
   await captureScreen(page, 'priming-invalid', { isSmallPhone: true });
 });

@@ -99,6 +99,7 @@ describe('canOfferFinalGravity', () => {
     ['stable', { readings: stableReadings }, true],
     ['complete', { readings: droppingReadings, status: 'complete' }, true],
     ['still dropping', { readings: droppingReadings }, false],
+    ['stable but high', { readings: stableReadings, expectedAttenuation: 95 }, false],
     ['stable with an FG', { readings: stableReadings, fg: 1.012 }, false],
     ['dumped', { readings: stableReadings, status: 'dumped' }, false],
   ])('for a batch that is %s', (_description, fields, isOffered) => {

@@ -55,11 +55,11 @@ export function applyReading(batch: Batch, reading: Reading): Batch {
     : nextBatch;
 }
 
-/** True when the batch has no FG, and is past packaging or its gravity has stopped changing. */
+/** True when the batch has no FG, and is past packaging or stable with no sign of being stuck. */
 export function canOfferFinalGravity(batch: Batch): boolean {
   if (batch.fg !== null || batch.status === 'dumped') return false;
   const { state } = getReadiness(batch);
-  return !isAwaitingPackaging(batch) || (state !== 'needsReadings' && state !== 'stillChanging');
+  return !isAwaitingPackaging(batch) || state === 'stable' || state === 'stableWithoutOg';
 }
 
 /** Sets FG to the corrected gravity of `reading`. Throws a `UserError` when that is no valid FG. */

@@ -37,7 +37,7 @@ export function describeReadiness(
   batch: Batch,
   { today, gravityUnit, dateFormatter }: ReadinessTextContext,
 ): ReadinessText {
-  const { state, spanDays, isDropping, nextCheckDate } = getReadiness(batch);
+  const { state, isDropping, nextCheckDate } = getReadiness(batch);
   const expectation = describeExpectedFg(batch, gravityUnit);
   const checkDay = dateFormatter.formatRelativeDay(
     nextCheckDate !== null && nextCheckDate > today ? nextCheckDate : today,
@@ -47,7 +47,7 @@ export function describeReadiness(
     case 'needsReadings':
       return createText(
         'Needs more readings',
-        `Take another ${checkDay}: it takes two, three days apart, to see whether it has finished.`,
+        `Take another ${checkDay} to see whether it has finished.`,
         expectation,
       );
     case 'stillChanging':
@@ -58,7 +58,7 @@ export function describeReadiness(
       );
     case 'stable':
       return createText(
-        `Stable for ${spanDays} days`,
+        'Gravity is stable',
         'It looks finished, so the next step is to bottle or keg.',
         expectation,
       );

@@ -22,8 +22,6 @@ export type ReadinessState =
 
 export interface Readiness {
   state: ReadinessState;
-  /** The number of days between the first and last compared medians. */
-  spanDays: number;
   /** True when the last compared median is below the first. */
   isDropping: boolean;
   /** The day on which another reading is useful. Null when there is no gravity reading. */
@@ -73,20 +71,18 @@ export const getReadiness = memoizeByIdentity((batch: Batch): Readiness => {
   const latestDay = days[0];
   const earliestDay = days.at(-1);
   if (!latestDay || !earliestDay) {
-    return { state: 'needsReadings', spanDays: 0, isDropping: false, nextCheckDate: null };
+    return { state: 'needsReadings', isDropping: false, nextCheckDate: null };
   }
 
-  const spanDays = countDaysBetween(earliestDay.date, latestDay.date);
   const isDropping = latestDay.median < earliestDay.median;
-  if (spanDays < STABILITY_DAYS) {
+  if (countDaysBetween(earliestDay.date, latestDay.date) < STABILITY_DAYS) {
     const nextCheckDate = addCalendarDays(earliestDay.date, STABILITY_DAYS);
-    return { state: 'needsReadings', spanDays, isDropping, nextCheckDate };
+    return { state: 'needsReadings', isDropping, nextCheckDate };
   }
 
   const medians = days.map(({ median }) => median);
   return {
     state: classifyMedians(medians, latestDay.median, calculateExpectedFg(batch)),
-    spanDays,
     isDropping,
     nextCheckDate: addCalendarDays(latestDay.date, STABILITY_DAYS),
   };

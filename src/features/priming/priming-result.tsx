@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
-import type { FormControl } from '@/components/form/use-parsed-form';
+import type { ParsedForm } from '@/components/form/use-parsed-form';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { MISSING_VALUE } from '@/domain/format-figures';
@@ -19,12 +19,16 @@ import {
 } from './priming-values';
 
 interface PrimingResultProps {
-  control: FormControl<PrimingValues, PrimingFields>;
+  form: ParsedForm<PrimingValues, PrimingFields>;
 }
 
-export function PrimingResult({ control }: PrimingResultProps): ReactNode {
+export function PrimingResult({ form }: PrimingResultProps): ReactNode {
+  const { control, trigger } = form;
   const { units } = useSettings();
   const values = useWatch({ control, compute: (currentValues: PrimingValues) => currentValues });
+  // There is no Save to reveal errors, so each change validates the fields.
+  useEffect(() => void trigger(), [trigger, values]);
+
   const result = parsePriming(values, units);
   const { amount, sentence } = result.isValid
     ? describePriming(result.value, units)

@@ -23,20 +23,21 @@ import { createPrimingValues, parsePriming, SUGAR_LABELS } from './priming-value
 
 function PrimingCalculator({ batch }: { batch: Batch }): ReactNode {
   const { units } = useSettings();
-  const { control } = useParsedForm(createPrimingValues(batch, units), (values) =>
+  const form = useParsedForm(createPrimingValues(batch, units), (values) =>
     parsePriming(values, units),
   );
+  const { control } = form;
   const bottlingWarning = getBottlingWarning(batch);
 
   return (
     <Screen isModal>
       <TopBar
-        title="Priming sugar"
+        title="Priming"
         leading={null}
         trailing={<Button variant="link" label="Done" onPress={goBack} />}
       />
       <FormScrollView>
-        <PrimingResult control={control} />
+        <PrimingResult form={form} />
         <FieldRow>
           <NumberField
             control={control}

@@ -28,3 +28,9 @@ test('warns above 3.0 volumes', async () => {
   await app.fill('Target carbonation', '3.1');
   expect(screen.getByText(BOTTLE_WARNING)).toBeVisible();
 });
+
+test('explains an invalid value while its field has the focus', async () => {
+  const app = await openCalculator();
+  await app.fill('Beer temperature', '68');
+  expect(await screen.findByText('Enter 0 to 40 °C')).toBeVisible();
+});

@@ -109,7 +109,7 @@ export function CorrectionFields({ control }: { control: ReadingControl }): Reac
         control={control}
         name="isTemperatureCorrected"
         title="Correct for temperature"
-        subtitle="Uses the temperature above. A warm sample reads low."
+        subtitle="A warm sample reads low."
       />
       {isTemperatureCorrected ? (
         <NumberField

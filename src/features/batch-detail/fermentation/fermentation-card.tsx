@@ -77,8 +77,7 @@ export function FermentationCard({ batch }: { batch: Batch }): ReactNode {
       <View>
         <Divider />
         <Row
-          title="All readings"
-          value={formatCount(batch.readings.length, 'reading')}
+          title={`Show ${formatCount(batch.readings.length, 'reading')}`}
           onPress={openReadings}
         />
       </View>
