@@ -29,7 +29,7 @@ function EmptyMonthCard({ canPlan }: { canPlan: boolean }): ReactNode {
       <Text variant="secondary" color="textMuted" isCentered>
         {canPlan
           ? 'Pick a day and tap Plan brew. Brew days and milestones will show up here.'
-          : 'You logged no brew days or milestones in this month.'}
+          : 'No brew days or milestones in this month.'}
       </Text>
     </Card>
   );

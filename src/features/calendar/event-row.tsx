@@ -11,7 +11,8 @@ import { useAction } from '@/components/use-action';
 import type { Milestone } from '@/domain/batch';
 import { type CalendarDate, countDaysBetween } from '@/domain/calendar-date';
 import { type CalendarEvent, isOverdueEvent } from '@/domain/calendar-events';
-import { type DateFormatter, formatDuration } from '@/domain/format-dates';
+import type { DateFormatter } from '@/domain/format-dates';
+import { formatDueTiming } from '@/domain/milestone-timing';
 import { getDayNumber } from '@/domain/status';
 import { findBatch } from '@/store/batch-actions';
 import { useDateFormatter, useStore, useToday } from '@/store/hooks';
@@ -55,13 +56,16 @@ function MilestoneCheckbox({ event, milestone, color }: MilestoneCheckboxProps):
   const store = useStore();
   const runAction = useAction();
   const { textMuted } = useTheme().colors;
+  const today = useToday();
+  // Unticking discards `doneDate`, which a stray tap on a past month must not do.
+  const isReadOnly = milestone.done && event.date !== today;
 
   async function toggleMilestone(): Promise<void> {
     await tickMilestone(store, event.batch.id, milestone.id, !milestone.done);
     // A done milestone is listed on the day when it was done, so it can leave the visible list.
     const { milestones = [] } = findBatch(store, event.batch.id) ?? {};
     const isDone = milestones.some(({ id, done }) => id === milestone.id && done);
-    if (isDone && event.date !== store.state.today) {
+    if (isDone && event.date !== today) {
       store.services.toasts.showSuccess('Done, and moved to today');
     }
   }
@@ -72,7 +76,7 @@ function MilestoneCheckbox({ event, milestone, color }: MilestoneCheckboxProps):
         label={`${event.title}, ${event.batch.name}`}
         isChecked={milestone.done}
         color={milestone.done ? color : textMuted}
-        onPress={() => runAction(toggleMilestone)}
+        onPress={isReadOnly ? undefined : () => runAction(toggleMilestone)}
       />
     </View>
   );
@@ -94,7 +98,7 @@ export function EventRow({ event, shouldShowDate, onOpen }: EventRowProps): Reac
   const isOverdue = isOverdueEvent(event, today);
 
   function getTiming(): string | null {
-    if (isOverdue) return `${formatDuration(countDaysBetween(date, today))} late`;
+    if (isOverdue) return formatDueTiming(date, today, formatter);
     return shouldShowDate ? formatEventDate(date, today, formatter) : formatDayNumber(event);
   }
   const timing = getTiming();
@@ -102,7 +106,9 @@ export function EventRow({ event, shouldShowDate, onOpen }: EventRowProps): Reac
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[title, batch.name, timing].filter(Boolean).join(', ')}
+        aria-label={[title, batch.name, timing, milestone?.done && 'done']
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => onOpen(batch.id)}
         style={styles.link}
       >

@@ -53,7 +53,13 @@ export function EventSection({
           </RowCard>
         </Section>
       ) : null}
-      <Sheet isTall title={title} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        isTall
+        closeLabel="Close"
+        title={title}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <SheetList
           data={events}
           keyExtractor={getEventKey}

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -12,6 +12,7 @@ import type { CalendarMonth } from '@/domain/calendar-month';
 import { useDateFormatter, useToday } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
 
+import { GRID_FONT_SIZE_MULTIPLIER } from './day-cell';
 import { EventDot } from './event-dot';
 import { MonthGrid } from './month-grid';
 import { MonthSwiper } from './month-swiper';
@@ -24,14 +25,25 @@ const DOT_LABELS: Record<DotKind, string> = {
   planned: 'Planned',
 };
 
+/** Below this window width at the default text size, the full month name would wrap. */
+const MIN_FULL_TITLE_WIDTH = 360;
+
 function MonthHeader({ selection }: { selection: CalendarSelection }): ReactNode {
   const { monthStart, selectedDate, moveMonth, selectToday } = selection;
   const today = useToday();
   const { formatDate } = useDateFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_TITLE_WIDTH;
   return (
     <View style={styles.header}>
-      <Text variant="title" role="heading" aria-live="polite" style={styles.title}>
-        {formatDate(monthStart, 'monthWithYear')}
+      <Text
+        variant="title"
+        role="heading"
+        aria-live="polite"
+        maxFontSizeMultiplier={GRID_FONT_SIZE_MULTIPLIER}
+        style={styles.title}
+      >
+        {formatDate(monthStart, isNarrow ? 'shortMonthWithYear' : 'monthWithYear')}
       </Text>
       {selectedDate === today ? null : (
         <Button variant="link" isCompact label="Today" onPress={selectToday} />
@@ -86,18 +98,15 @@ export function MonthCard({ month, selection }: MonthCardProps): ReactNode {
   );
 }
 
-const CONTENT_INSET = 10;
-
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingTop: 6, gap: spacing.xs, overflow: 'hidden' },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: CONTENT_INSET },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10 },
   title: { flex: 1 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'space-around',
     columnGap: 6,
-    paddingHorizontal: CONTENT_INSET,
     paddingTop: spacing.xs,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

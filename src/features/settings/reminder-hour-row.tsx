@@ -2,27 +2,53 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/chip';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useAction } from '@/components/use-action';
 import { toLocalInstant } from '@/domain/calendar-date';
 import { useDateFormatter, useSettings, useStore } from '@/store/hooks';
 import { updateSettings } from '@/store/settings-actions';
-import { spacing } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/theme';
+import { createThemedStyles } from '@/theme/use-theme';
 
-const DAY_PERIODS = [
-  { title: 'Morning', hours: [6, 7, 8, 9, 10, 11] },
-  { title: 'Afternoon', hours: [12, 13, 14, 15, 16, 17] },
-  { title: 'Evening', hours: [18, 19, 20, 21, 22, 23] },
-  { title: 'Night', hours: [0, 1, 2, 3, 4, 5] },
-];
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 /** A day without a daylight-saving change, so that all 24 hours exist. */
 const REFERENCE_DATE = '2025-01-15';
-const CONTENT_STYLE = { gap: spacing.md };
 
+interface HourOptionProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function HourOption({ label, isSelected, onPress }: HourOptionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}
+    >
+      <Text
+        variant="secondary"
+        color={isSelected ? 'onAccent' : 'text'}
+        isBold={isSelected}
+        isCentered
+        maxFontSizeMultiplier={1.5}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Offers whole hours; a system time picker would also offer minutes, which are not stored. */
 export function ReminderHourRow(): ReactNode {
+  const styles = useStyles();
   const store = useStore();
   const runAction = useAction();
   const { reminderHour } = useSettings();
@@ -44,27 +70,35 @@ export function ReminderHourRow(): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Remind me around" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <ScrollView nestedScrollEnabled contentContainerStyle={CONTENT_STYLE}>
-          {DAY_PERIODS.map(({ title, hours }) => (
-            <View key={title} role="radiogroup" aria-label={title}>
-              <Text variant="secondary" color="textMuted" isBold>
-                {title}
-              </Text>
-              <ChipGroup>
-                {hours.map((hour) => (
-                  <Chip
-                    key={hour}
-                    role="radio"
-                    label={formatHour(hour)}
-                    isSelected={hour === reminderHour}
-                    onPress={() => selectHour(hour)}
-                  />
-                ))}
-              </ChipGroup>
-            </View>
-          ))}
+        <ScrollView nestedScrollEnabled>
+          <View role="radiogroup" aria-label="Hour" style={styles.grid}>
+            {HOURS.map((hour) => (
+              <HourOption
+                key={hour}
+                label={formatHour(hour)}
+                isSelected={hour === reminderHour}
+                onPress={() => selectHour(hour)}
+              />
+            ))}
+          </View>
         </ScrollView>
       </Sheet>
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    flexGrow: 1,
+    flexBasis: '22%',
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedOption: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

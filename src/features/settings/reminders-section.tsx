@@ -56,9 +56,9 @@ export function RemindersSection(): ReactNode {
   return (
     <SettingsGroup title="Reminders">
       <RowCard>
-        <Row icon={Bell} title="Reminders" subtitle="Milestones and planned brew days">
+        <Row icon={Bell} title="Milestone reminders" subtitle="Planned brew days too">
           <Switch
-            label="Reminders"
+            label="Milestone reminders"
             isOn={remindersOn}
             onChange={(isOn) => runAction(() => updateSettings(store, { remindersOn: isOn }))}
           />
