@@ -110,11 +110,12 @@ describe('scheduling', () => {
   test('applies the later edit when a native call for the earlier one is slow', async () => {
     const { notifications, getRequests, editBatch } = await setUp({ milestones: [] });
     const { schedule } = notifications;
-    const nativeCall = Promise.withResolvers();
-    notifications.schedule = (request) => nativeCall.promise.then(() => schedule(request));
+    let finishNativeCall;
+    const nativeCall = new Promise((resolve) => (finishNativeCall = resolve));
+    notifications.schedule = (request) => nativeCall.then(() => schedule(request));
     await editBatch({ milestones: [BOTTLE] });
     await editBatch({ milestones: [] });
-    nativeCall.resolve();
+    finishNativeCall();
     await waitForPendingPromises();
     expect(getRequests()).toEqual([]);
   });
