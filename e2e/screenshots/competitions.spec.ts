@@ -2,10 +2,10 @@ import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
 import { test } from '../support/test';
 
-const SHEET_PATH = '/sheets/competition-entry?batchId=harbour-porter';
+const SHEET_PATH = '/sheets/competition-entry?batchId=harbour-gold';
 
 test('entries on Detail', async ({ page }) => {
-  await openApp(page, '/batches/harbour-porter', { seed: 'photos' });
+  await openApp(page, '/batches/harbour-gold', { seed: 'photos' });
   await page
     .getByText('Club night')
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));

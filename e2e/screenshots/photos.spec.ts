@@ -5,7 +5,7 @@ import { expect, test } from '../support/test';
 const SEED = { seed: 'photos' };
 
 test('carousel', async ({ page }) => {
-  await openApp(page, '/batches/harbour-porter', SEED);
+  await openApp(page, '/batches/harbour-gold', SEED);
   await captureScreen(page, 'photos-carousel');
   await captureScreen(page, 'photos-carousel-small', { isSmallPhone: true });
 });
@@ -24,7 +24,7 @@ test('missing file', async ({ page }) => {
 });
 
 test('permission denied', async ({ page }) => {
-  await openApp(page, '/batches/harbour-porter', { ...SEED, camera: 'denied' });
+  await openApp(page, '/batches/harbour-gold', { ...SEED, camera: 'denied' });
   await page.getByRole('button', { name: 'Add photo' }).click();
   await page.getByRole('menuitem', { name: 'Take photo' }).click();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();

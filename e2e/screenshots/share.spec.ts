@@ -3,7 +3,7 @@ import { openApp } from '../support/open-app';
 import { test } from '../support/test';
 
 test('share sheet', async ({ page }) => {
-  await openApp(page, '/sheets/share?batchId=harbour-porter', { seed: 'photos' });
+  await openApp(page, '/sheets/share?batchId=harbour-gold', { seed: 'photos' });
   await page.getByRole('checkbox', { name: 'Photo 2' }).click();
   await captureScreen(page, 'share-summary');
   await page.getByRole('radio', { name: 'Contest entry' }).click();

@@ -20,7 +20,7 @@ function MissingPhoto({ isThumbnail }: { isThumbnail: boolean }): ReactNode {
       <ImageOff size={isThumbnail ? 22 : 40} strokeWidth={1.6} color={colors.textMuted} />
       {isThumbnail ? null : (
         <Text variant="secondary" color="textMuted" isCentered style={styles.message}>
-          This photo’s file is missing. A backup may still have it.
+          {'This photo’s file is missing.\nA backup may still have it.'}
         </Text>
       )}
     </View>

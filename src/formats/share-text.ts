@@ -1,6 +1,7 @@
 import type { Batch, CompetitionEntry, TastingNote } from '@/domain/batch';
 import { getBatchFigures } from '@/domain/batch-figures';
 import type { CalendarDate } from '@/domain/calendar-date';
+import { getLatestTastingNote } from '@/domain/comparison';
 import { formatStyleCategory } from '@/domain/competition-entries';
 import { formatDecimal } from '@/domain/decimal';
 import type { DateFormatter } from '@/domain/format-dates';
@@ -16,7 +17,7 @@ import { METHOD_LABELS, TASTING_ASPECT_LABELS, TASTING_ASPECTS } from '@/domain/
 import { getPackagingDate } from '@/domain/milestones';
 import type { Settings } from '@/domain/settings';
 
-export interface ShareTextOptions {
+interface ShareTextOptions {
   settings: Pick<Settings, 'units' | 'gravityUnit' | 'colorUnit'>;
   formatDate: DateFormatter['formatDate'];
 }
@@ -81,14 +82,6 @@ function formatProcess(batch: Batch, options: ShareTextOptions): Paragraph {
   ];
 }
 
-/** Of two notes with the same date, the one added later is the latest. */
-function findLatestNote(notes: readonly TastingNote[]): TastingNote | undefined {
-  return notes.reduce<TastingNote | undefined>(
-    (latest, note) => (latest && latest.date > note.date ? latest : note),
-    undefined,
-  );
-}
-
 function formatTastingNote(note: TastingNote, { formatDate }: ShareTextOptions): Paragraph {
   return [
     `Tasting note, ${formatDate(note.date, 'shortWithYear')}`,
@@ -99,7 +92,7 @@ function formatTastingNote(note: TastingNote, { formatDate }: ShareTextOptions):
 
 /** The name, style, figures, recipe and latest tasting note. Observations are private. */
 export function formatBatchSummary(batch: Batch, options: ShareTextOptions): string {
-  const latestNote = findLatestNote(batch.tastingNotes);
+  const latestNote = getLatestTastingNote(batch);
   return joinParagraphs([
     [batch.name, batch.style],
     formatFigures(batch, options),

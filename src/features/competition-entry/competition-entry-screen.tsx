@@ -49,7 +49,7 @@ function CompetitionEntryForm({ batch, entryId }: { batch: Batch; entryId?: stri
 
   return (
     <FormScreen
-      title="Competition entry"
+      title="Competition"
       form={form}
       save={saveEntry}
       savedMessage="Entry saved"
@@ -64,7 +64,7 @@ function CompetitionEntryForm({ batch, entryId }: { batch: Batch; entryId?: stri
       <TextField
         control={control}
         name="competition"
-        label="Competition"
+        label="Competition name"
         placeholder="Club night, county show, nationals…"
         autoCapitalize="words"
       />

@@ -15,7 +15,7 @@ const readStoredEntries = async (app) => (await app.readStoredBatches())[0].comp
 
 test('saves an entry in the style’s category', async () => {
   const app = await renderEntrySheet();
-  await app.fill('Competition', 'County Show');
+  await app.fill('Competition name', 'County Show');
   await app.pickDate('Date', '2027-02-06');
   await app.press('button', 'Save');
   expect(await readStoredEntries(app)).toMatchObject([

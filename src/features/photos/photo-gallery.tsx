@@ -1,10 +1,12 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
   Gallery,
   type GalleryRefType,
-  type SwipeDirection,
+  type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
 
 import { goBack } from '@/components/navigation';
@@ -15,6 +17,9 @@ import { spacing } from '@/theme/theme';
 const MAX_ZOOM_SCALE = 4;
 /** The current photo and one on each side. Each holds a full-resolution bitmap. */
 const MOUNTED_PHOTO_COUNT = 3;
+const CLOSE_DISTANCE_POINTS = 140;
+/** Lets a short, fast pull reach `CLOSE_DISTANCE_POINTS`. */
+const FLICK_PROJECTION_SECONDS = 0.1;
 
 /** The gallery takes the limits for panning from this view's size. */
 function FittedPhoto({ photo }: { photo: Photo }): ReactNode {
@@ -57,9 +62,18 @@ export function PhotoGallery({
     onIndexChange(nextIndex);
   }
 
-  const closeOnSwipeDown = useCallback((direction: SwipeDirection) => {
-    if (direction === 'down' && galleryRef.current?.getState().scale === 1) goBack();
-  }, []);
+  // Runs on the UI thread for every frame of the pull, and of the return animation after it.
+  const isClosing = useSharedValue(false);
+  const closeOnPullDown = useCallback(
+    ({ released, translateY, velocityY }: VerticalPullOptions) => {
+      'worklet';
+      const projectedDistance = translateY + velocityY * FLICK_PROJECTION_SECONDS;
+      if (!released || projectedDistance < CLOSE_DISTANCE_POINTS || isClosing.get()) return;
+      isClosing.set(true);
+      scheduleOnRN(goBack);
+    },
+    [isClosing],
+  );
 
   return (
     <View
@@ -79,7 +93,7 @@ export function PhotoGallery({
         tapOnEdgeToItem={false}
         onIndexChange={reportIndex}
         onTap={onTap}
-        onSwipe={closeOnSwipeDown}
+        onVerticalPull={closeOnPullDown}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
+import { Chip } from '@/components/chip';
 import { TopBar } from '@/components/headers';
 import { IconButton } from '@/components/icon-button';
 import { goBack } from '@/components/navigation';
@@ -85,15 +87,18 @@ export function PhotoViewer({ batch, initialPhotoId }: PhotoViewerProps): ReactN
             {photos.length > 1 ? (
               <ThumbnailStrip photos={photos} selectedIndex={index} onSelect={selectIndex} />
             ) : null}
-            <Button
-              label={index === 0 ? 'Cover photo' : 'Make cover'}
-              variant={index === 0 ? 'secondary' : 'primary'}
-              icon={Star}
-              isCompact
-              isDisabled={index === 0}
-              onPress={() => runAction(makeCover)}
-              style={styles.coverButton}
-            />
+            <View style={styles.coverAction}>
+              {index === 0 ? (
+                <Chip icon={Check} label="Cover photo" />
+              ) : (
+                <Button
+                  label="Make cover"
+                  icon={Star}
+                  isCompact
+                  onPress={() => runAction(makeCover)}
+                />
+              )}
+            </View>
           </View>
         </>
       ) : null}
@@ -105,5 +110,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.background },
   toolbar: { backgroundColor: `${colors.background}CC` },
   footer: { gap: spacing.md, paddingTop: spacing.md },
-  coverButton: { alignSelf: 'center' },
+  coverAction: { alignSelf: 'center' },
 }));

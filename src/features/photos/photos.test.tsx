@@ -24,6 +24,14 @@ test('a photo from the library appears in the carousel', async () => {
   expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeVisible();
 });
 
+test('displays progress while photos are encoded', async () => {
+  const app = await renderBatch(0);
+  app.services.photoPicker.nextResult = { kind: 'picked', uris: ['first', 'second'] };
+  app.services.imageEncoder.encodeJpeg = () => new Promise(() => undefined);
+  await app.selectMenuItem('Add photo', 'Choose from library');
+  expect(screen.getByRole('progressbar', { name: 'Adding 1 of 2…' })).toBeVisible();
+});
+
 test('a batch with 20 photos says why adding is off', async () => {
   const app = await renderBatch(20);
   await app.press('button', '20-photo limit reached');

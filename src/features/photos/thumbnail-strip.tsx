@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PhotoImage } from '@/components/photo-image';
@@ -23,12 +23,13 @@ export function ThumbnailStrip({
 }: ThumbnailStripProps): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
   const selectedCenter = spacing.lg + (selectedIndex + 0.5) * THUMBNAIL_SIZE;
   const scrollOffset = Math.max(0, selectedCenter - useWindowDimensions().width / 2);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+    if (isLaidOut) scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [isLaidOut, scrollOffset]);
 
   return (
     <ScrollView
@@ -36,8 +37,7 @@ export function ThumbnailStrip({
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
-      // The first effect can run before the content has a size to scroll in.
-      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: scrollOffset, animated: false })}
+      onContentSizeChange={() => setIsLaidOut(true)}
     >
       {photos.map((photo, index) => (
         <Touchable

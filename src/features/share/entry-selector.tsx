@@ -21,8 +21,7 @@ export function EntrySelector({ entries, selectedId, onChange }: EntrySelectorPr
           <OptionRow
             key={id}
             role="radio"
-            label={competition}
-            detail={formatDay(date)}
+            label={`${competition} · ${formatDay(date)}`}
             isSelected={id === selectedId}
             onPress={() => onChange(id)}
           />

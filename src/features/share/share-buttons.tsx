@@ -45,7 +45,7 @@ export function ShareButtons({ text, photos }: ShareButtonsProps): ReactNode {
       <View style={styles.content}>
         {missingPhotoCount > 0 ? (
           <Notice tone="warning">
-            {`Left out ${formatCount(missingPhotoCount, 'photo')} that this phone no longer has.`}
+            {`Left out ${formatCount(missingPhotoCount, 'missing photo')}.`}
           </Notice>
         ) : null}
         <View style={styles.buttons}>

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BatchRoute } from '@/components/batch-route';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { TopBar } from '@/components/headers';
+import { IconButton } from '@/components/icon-button';
 import { goBack } from '@/components/navigation';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -14,6 +16,7 @@ import type { Batch } from '@/domain/batch';
 import { sortCompetitionEntries } from '@/domain/competition-entries';
 import { formatBatchSummary, formatContestEntry } from '@/formats/share-text';
 import { useDateFormatter, useSettings } from '@/store/hooks';
+import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { EntrySelector } from './entry-selector';
 import { PhotoSelector } from './photo-selector';
@@ -24,7 +27,7 @@ type ShareFormat = keyof typeof FORMAT_LABELS;
 
 const FORMAT_HINTS: Record<ShareFormat, string> = {
   summary: 'The numbers, the recipe and your latest tasting note.',
-  contest: 'What entry forms ask for, without your notes or ratings.',
+  contest: 'For entry forms. Your notes and ratings stay private.',
 };
 
 function ShareForm({
@@ -50,8 +53,8 @@ function ShareForm({
     <Screen isModal>
       <TopBar
         title="Share"
-        leading={null}
-        trailing={<Button variant="link" label="Done" onPress={goBack} />}
+        leading={<IconButton icon={X} label="Close" onPress={goBack} />}
+        trailing={<View style={styles.titleSpacer} />}
       />
       <ScreenScrollView>
         <SegmentedControl
@@ -91,3 +94,6 @@ export function ShareScreen(): ReactNode {
     </BatchRoute>
   );
 }
+
+// As wide as the Close button, which centres the title.
+const styles = StyleSheet.create({ titleSpacer: { width: MIN_TOUCH_SIZE } });

@@ -33,7 +33,7 @@ function LabeledText({ label, text }: { label: string; text: string }): ReactNod
   if (text === '') return null;
   return (
     <Text numberOfLines={MAX_TEXT_LINE_COUNT}>
-      <Text variant="secondary" color="textMuted">{`${label} `}</Text>
+      <Text variant="secondary" color="textMuted">{`${label}  `}</Text>
       {text}
     </Text>
   );

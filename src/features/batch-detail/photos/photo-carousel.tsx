@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhotoImage } from '@/components/photo-image';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import type { Batch, Photo } from '@/domain/batch';
 import { radius, spacing } from '@/theme/theme';
 import { createThemedStyles } from '@/theme/use-theme';
@@ -15,7 +14,7 @@ import { StatusBarScrim } from './status-bar-scrim';
 const MAX_HEIGHT = 300;
 /** Leaves room for the batch's name on a small phone. */
 const MAX_WINDOW_FRACTION = 0.4;
-const SCRIM_HEIGHT = 72;
+const SCRIM_HEIGHT = 48;
 /** The current page and one on each side. */
 const MOUNTED_PAGE_COUNT = 3;
 
@@ -50,15 +49,18 @@ function PhotoPager({ batch: { id: batchId, photos } }: { batch: Batch }): React
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item: photo, index }) => (
-          <Touchable
-            aria-label={`Open photo ${index + 1} of ${photos.length}`}
-            onPress={() =>
-              router.navigate({ pathname: '/photos', params: { batchId, photoId: photo.id } })
-            }
-            style={{ width, height }}
-          >
+          <View style={{ width, height }}>
             <PhotoImage photo={photo} />
-          </Touchable>
+            {/* A sibling, because a button's label would hide the missing-file text from screen readers. */}
+            <Pressable
+              role="button"
+              aria-label={`Open photo ${index + 1} of ${photos.length}`}
+              onPress={() =>
+                router.navigate({ pathname: '/photos', params: { batchId, photoId: photo.id } })
+              }
+              style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+            />
+          </View>
         )}
       />
       <StatusBarScrim height={topInset + SCRIM_HEIGHT} />
@@ -85,6 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.surfaceMuted,
   },
+  pressed: { backgroundColor: `${colors.background}33` },
   pageIndicator: {
     position: 'absolute',
     right: spacing.lg,
