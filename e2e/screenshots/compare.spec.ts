@@ -5,7 +5,7 @@ import { openApp } from '../support/open-app';
 import { expect, test } from '../support/test';
 
 async function openComparison(page: Page, ids: string, seed = 'demo') {
-  await openApp(page, '/compare', { seed, ids });
+  await openApp(page, `/compare?ids=${ids}`, { seed });
   await expect(page.getByRole('heading', { name: 'Compare', exact: true })).toBeVisible();
 }
 

@@ -34,7 +34,7 @@ test('stats for two batches without ratings', async ({ page }) => {
 test('stats for ten years', async ({ page }) => {
   await openStats(page, 'stats-ten-years');
   await page.getByRole('radio', { name: 'All years' }).click();
-  await captureScreen(page, 'stats-ten-years', { height: 2300 });
+  await captureScreen(page, 'stats-ten-years', { height: 2700 });
 });
 
 test('the batches of a bar', async ({ page }) => {

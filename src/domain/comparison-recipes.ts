@@ -9,7 +9,7 @@ export interface ChangedLine {
 }
 
 export type RecipeDiff =
-  { kind: 'changed'; lines: ChangedLine[] } | { kind: 'same' | 'missing' | 'tooDifferent' };
+  { kind: 'changed'; lines: ChangedLine[] } | { kind: 'same' | 'tooDifferent' };
 
 function splitLines(recipe: string): string[] {
   return recipe
@@ -18,13 +18,11 @@ function splitLines(recipe: string): string[] {
     .filter(Boolean);
 }
 
-/** Ignores blank lines and spacing. The result is 'missing' when either recipe is blank. */
+/** Ignores blank lines and spacing. */
 export function diffRecipes(oldRecipe: string, newRecipe: string): RecipeDiff {
-  const oldLines = splitLines(oldRecipe);
-  const newLines = splitLines(newRecipe);
-  if (oldLines.length === 0 || newLines.length === 0) return { kind: 'missing' };
-
-  const changes = diffArrays(oldLines, newLines, { maxEditLength: MAX_CHANGED_LINE_COUNT });
+  const changes = diffArrays(splitLines(oldRecipe), splitLines(newRecipe), {
+    maxEditLength: MAX_CHANGED_LINE_COUNT,
+  });
   if (!changes) return { kind: 'tooDifferent' };
 
   const lines = changes

@@ -29,6 +29,7 @@ type DisplayUnits = Pick<Settings, 'gravityUnit' | 'units'>;
 const MAX_MARKER_COUNT = 24;
 const MIN_DAY_SPAN = 4;
 const MAX_DAY_INTERVAL_COUNT = 4;
+const PLOT_LEFT = 42;
 const FONT_SIZE = 11;
 
 /** Whole-day ticks that cover day 0 and every point. */
@@ -87,24 +88,24 @@ export function createGravityOption(
     lineStyle: { color: colors.event.milestone, width: 1.25, opacity: 0.7 },
   };
 
-  // A series, unlike a markLine, extends the axis to include its value. The label is at the
-  // start, where the curve is furthest from the line.
+  // A series, unlike a markLine, extends the axis to include its value. Its label is a key
+  // above the plot, where no curve can cross it.
   const createExpectedFgLine = (gravity: number): LineSeriesOption => ({
     data: [
       {
         value: [dayRange.min, toDisplayGravity(gravity)],
         label: {
           show: true,
-          position: [6, -14],
           color: colors.success,
           fontSize: FONT_SIZE,
-          formatter: () => `Expect ${formatGravity(gravity, gravityUnit)}`,
+          formatter: () => `- - -  Expect ${formatGravity(gravity, gravityUnit)}`,
         },
       },
       [dayRange.max, toDisplayGravity(gravity)],
     ],
     symbol: 'circle',
     symbolSize: 0,
+    labelLayout: { x: PLOT_LEFT, y: 0, align: 'left', verticalAlign: 'top' },
     lineStyle: { color: colors.success, width: 1.25, type: [4, 4] },
   });
 
@@ -116,9 +117,9 @@ export function createGravityOption(
 
   return {
     grid: {
-      left: 42,
+      left: PLOT_LEFT,
       right: hasTemperature ? 38 : 22,
-      top: 10,
+      top: expectedFg === null ? 10 : 22,
       bottom: 26,
       outerBoundsMode: 'none',
     },

@@ -21,7 +21,7 @@ export function describeStrength(bins: readonly AbvBin[]): string {
   const ranges = findLargestGroups(bins).map(formatAbvBin);
   return ranges.length === 1
     ? `Your most common strength is ${ranges[0]} ABV`
-    : `${formatTiedNames(ranges, 'strengths')} tie as your most common`;
+    : `${formatTiedNames(ranges, 'ranges')} tie as your most common strength`;
 }
 
 export function describeStyles(styleGroups: readonly BatchGroup[]): string {
@@ -65,11 +65,12 @@ export function describeStyleRatings(styleRatings: readonly StyleRating[]): stri
 }
 
 export function describeYeasts(yeasts: readonly YeastFigures[]): string {
-  if (yeasts.length === 0) return 'Add the yeast to your batches to see how each one performs';
-  const leaders = findLeaders(yeasts, ({ attenuation }) => attenuation);
-  if (!leaders[0]) return 'Add OG and FG to see how far each yeast attenuates';
-  const attenuation = formatPercent(leaders[0].attenuation);
-  return leaders.length === 1
-    ? `${leaders[0].name} attenuates furthest for you, at ${attenuation}`
-    : `${formatTiedNames(getNames(leaders), 'yeasts')} attenuate furthest for you, at ${attenuation}`;
+  const leaders = findLargestGroups(yeasts);
+  if (!leaders[0]) return 'Add the yeast to your batches to see how each one performs';
+  if (leaders.length > 1)
+    return `${formatTiedNames(getNames(leaders), 'yeasts')} tie as your most used`;
+  const { name, attenuation } = leaders[0];
+  return attenuation === null
+    ? `${name} is your most-used yeast`
+    : `${name}, your most-used yeast, attenuates ${formatPercent(attenuation)}`;
 }

@@ -30,8 +30,7 @@ export function CurvesCard({ batches }: { batches: readonly Batch[] }): ReactNod
     [batches, theme],
   );
 
-  const emptySeries = series.filter(({ points }) => points.length === 0);
-  if (emptySeries.length === series.length) {
+  if (series.every(({ points }) => points.length === 0)) {
     return (
       <Notice title="No gravity readings">
         Add readings to these batches to see their fermentations on one chart.
@@ -39,20 +38,18 @@ export function CurvesCard({ batches }: { batches: readonly Batch[] }): ReactNod
     );
   }
 
-  const spokenCurves = series.flatMap(({ name, endLabel, points }) => {
+  const sentences = series.map(({ endLabel, points }) => {
     const lastPoint = points.at(-1);
-    if (!lastPoint) return [];
+    if (!lastPoint) return `${endLabel} has no readings.`;
     const gravity = formatGravity(lastPoint.gravity, gravityUnit);
-    return `${endLabel}, ${name}, reached ${gravity} on day ${Math.floor(lastPoint.day)}.`;
+    return `${endLabel} was ${gravity} on day ${Math.floor(lastPoint.day)}.`;
   });
   return (
     <Card>
-      <GravityChart series={series} summary={`Gravity by day. ${spokenCurves.join(' ')}`} />
-      {emptySeries.length > 0 ? (
-        <Text variant="secondary" color="textMuted">
-          {`No gravity readings for ${emptySeries.map(({ endLabel }) => endLabel).join(' or ')}`}
-        </Text>
-      ) : null}
+      <Text variant="secondary" color="textMuted">
+        {sentences.join(' ')}
+      </Text>
+      <GravityChart series={series} summary="Gravity by day, with a curve for each batch" />
     </Card>
   );
 }

@@ -15,7 +15,6 @@ const COLLAPSED_LINE_COUNT = 12;
 
 const MESSAGES = {
   same: 'The recipes are the same.',
-  missing: 'Add a recipe to both batches to see what changed.',
   tooDifferent: 'These recipes have too many changes to list. Open each batch to read its recipe.',
 };
 
@@ -24,20 +23,29 @@ const LINE_APPEARANCES = {
   removed: { sign: '−', color: 'danger', spokenPrefix: 'Removed' },
 } as const;
 
-/** Compares each later batch's recipe with that of the first. */
+/** Compares each recipe with the previous one, skipping a batch that has none. */
 export function RecipeChanges({ batches }: { batches: readonly Batch[] }): ReactNode {
-  const [firstBatch, ...laterBatches] = batches;
-  if (!firstBatch) return null;
+  const recipes = batches
+    .map(({ id, recipe }, index) => ({ id, text: recipe, letter: getMarkerLetter(index) }))
+    .filter(({ text }) => text.trim() !== '');
   return (
     <Section title="Recipe changes">
-      {laterBatches.map((batch, index) => (
-        <Card key={batch.id} style={styles.card}>
-          <Text variant="secondary" color="textMuted" isBold>
-            {`From ${getMarkerLetter(0)} to ${getMarkerLetter(index + 1)}`}
-          </Text>
-          <ChangedLines oldRecipe={firstBatch.recipe} newRecipe={batch.recipe} />
+      {recipes.length < 2 ? (
+        <Card>
+          <Text color="textMuted">Add recipes to these batches to see what changed.</Text>
         </Card>
-      ))}
+      ) : null}
+      {recipes.map((recipe, index) => {
+        const previousRecipe = recipes[index - 1];
+        return previousRecipe ? (
+          <Card key={recipe.id} style={styles.card}>
+            <Text variant="secondary" color="textMuted" isBold>
+              {`From ${previousRecipe.letter} to ${recipe.letter}`}
+            </Text>
+            <ChangedLines oldRecipe={previousRecipe.text} newRecipe={recipe.text} />
+          </Card>
+        ) : null;
+      })}
     </Section>
   );
 }

@@ -9,11 +9,13 @@ import type { DateFormatter } from '@/domain/format-dates';
 import { formatBatchCount } from '@/domain/format-figures';
 import type { Activity, ActivityMonth, ActivityYear } from '@/domain/statistics/activity';
 import { describeRecentMonths, describeYears } from '@/domain/statistics/findings';
+import { findLargestGroups } from '@/domain/statistics/leaders';
 import { useDateFormatter } from '@/store/hooks';
 import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
+import type { Column } from './bar-options';
 import { ChartCard } from './chart-card';
-import { type Column, ColumnChart } from './column-chart';
+import { ColumnChart } from './column-chart';
 import { useShowGroup } from './group-sheet';
 
 const RANGE_LABELS = { recent: '12 months', all: 'All years' };
@@ -41,18 +43,23 @@ export function ActivityCard({ activity }: { activity: Activity }): ReactNode {
 
 function createMonthColumns(
   months: readonly ActivityMonth[],
+  highlightedMonths: readonly ActivityMonth[],
   { formatDate }: DateFormatter,
 ): Column[] {
-  return months.map(({ firstDate, batches }) => ({
-    name: formatDate(firstDate, 'monthWithYear'),
-    axisLabel: formatDate(firstDate, 'monthInitial'),
-    batches,
+  return months.map((month) => ({
+    name: formatDate(month.firstDate, 'monthWithYear'),
+    axisLabel: formatDate(month.firstDate, 'monthInitial'),
+    batches: month.batches,
+    isHighlighted: highlightedMonths.includes(month),
   }));
 }
 
 function RecentChart({ months }: { months: readonly ActivityMonth[] }): ReactNode {
   const dateFormatter = useDateFormatter();
-  const rows = useMemo(() => [createMonthColumns(months, dateFormatter)], [months, dateFormatter]);
+  const rows = useMemo(
+    () => [createMonthColumns(months, findLargestGroups(months), dateFormatter)],
+    [months, dateFormatter],
+  );
   return <ColumnChart rows={rows} rowHeight={116} summary="Bar chart of batches per month" />;
 }
 
@@ -62,10 +69,12 @@ function YearsChart({ years }: { years: readonly ActivityYear[] }): ReactNode {
   const showGroup = useShowGroup();
   const [yearCount, setYearCount] = useState(YEAR_PAGE_SIZE);
   const visibleYears = useMemo(() => years.slice(0, yearCount), [years, yearCount]);
-  const rows = useMemo(
-    () => visibleYears.map(({ months }) => createMonthColumns(months, dateFormatter)),
-    [visibleYears, dateFormatter],
-  );
+  const rows = useMemo(() => {
+    const highlightedMonths = findLargestGroups(years).flatMap(({ months }) => months);
+    return visibleYears.map(({ months }) =>
+      createMonthColumns(months, highlightedMonths, dateFormatter),
+    );
+  }, [years, visibleYears, dateFormatter]);
   return (
     <>
       <View style={styles.years}>

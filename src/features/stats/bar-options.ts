@@ -1,25 +1,32 @@
 import type { BarSeriesOption } from 'echarts/charts';
 
 import type { ChartOption } from '@/components/chart/chart';
-import { formatRating } from '@/domain/format-figures';
+import type { BatchGroup } from '@/domain/batch-groups';
 import { mixColors } from '@/theme/color';
 import type { Theme } from '@/theme/theme';
 
 const COUNT_LABEL_HEIGHT = 20;
 const AXIS_LABEL_HEIGHT = 20;
+const RATING_BAR_HEIGHT = 12;
 const MAX_RATING = 5;
 
-function getBarColor({ colors }: Theme, isHighest: boolean): string {
-  return isHighest ? colors.accent : mixColors(colors.surface, colors.accent, 0.5);
+export interface Column extends BatchGroup {
+  axisLabel: string;
+  /** True for a column that the chart's finding refers to. */
+  isHighlighted: boolean;
+}
+
+function getBarColor({ colors }: Theme, isHighlighted: boolean): string {
+  return isHighlighted ? colors.accent : mixColors(colors.surface, colors.accent, 0.5);
 }
 
 /** Draws each of `rows` as a column chart `rowHeight` high. All rows share one scale. */
 export function createColumnOption(
-  rows: readonly (readonly { axisLabel: string; count: number }[])[],
+  rows: readonly (readonly Column[])[],
   rowHeight: number,
   theme: Theme,
 ): ChartOption {
-  const maxCount = Math.max(1, ...rows.flat().map(({ count }) => count));
+  const maxCount = Math.max(1, ...rows.flat().map(({ batches }) => batches.length));
   const labelStyle = { color: theme.colors.textMuted, fontSize: rows.length > 1 ? 11 : 12 };
   const cornerRadius = rows.length > 1 ? 3 : 6;
   return {
@@ -54,33 +61,49 @@ export function createColumnOption(
       label: { ...labelStyle, position: 'top', distance: 3 },
       labelLayout: { hideOverlap: true },
       itemStyle: { borderRadius: [cornerRadius, cornerRadius, 1, 1] },
-      data: columns.map(({ count }) => ({
+      data: columns.map(({ batches: { length: count }, isHighlighted }) => ({
         value: count,
         label: { show: count > 0 },
         itemStyle: {
-          color: count === 0 ? theme.colors.border : getBarColor(theme, count === maxCount),
+          color: count === 0 ? theme.colors.border : getBarColor(theme, isHighlighted),
         },
       })),
     })),
   };
 }
 
-/** Draws `ratings` as horizontal bars, top to bottom, in rows of equal height. */
-export function createRatingOption(ratings: readonly number[], theme: Theme): ChartOption {
-  const highestRating = Math.max(...ratings);
+/** Draws one horizontal bar per item of `rows`, vertically centred on its `centerY`. */
+export function createRatingOption(
+  rows: readonly { rating: number; centerY: number }[],
+  theme: Theme,
+): ChartOption {
+  const highestRating = Math.max(...rows.map(({ rating }) => rating));
+  const borderRadius = RATING_BAR_HEIGHT / 2;
   return {
-    grid: { left: 0, right: 0, top: 0, bottom: 0, outerBoundsMode: 'none' },
-    xAxis: { show: false, min: 0, max: MAX_RATING },
-    yAxis: { show: false, type: 'category', inverse: true, data: ratings.map(formatRating) },
-    series: {
+    grid: rows.map(({ centerY }) => ({
+      left: 0,
+      right: 0,
+      top: centerY - RATING_BAR_HEIGHT / 2,
+      height: RATING_BAR_HEIGHT,
+      outerBoundsMode: 'none',
+    })),
+    xAxis: rows.map((_, gridIndex) => ({
+      gridIndex,
+      type: 'value',
+      show: false,
+      min: 0,
+      max: MAX_RATING,
+    })),
+    yAxis: rows.map((_, gridIndex) => ({ gridIndex, type: 'category', show: false })),
+    series: rows.map(({ rating }, rowIndex) => ({
       type: 'bar',
-      barWidth: 12,
+      xAxisIndex: rowIndex,
+      yAxisIndex: rowIndex,
+      data: [rating],
+      barWidth: RATING_BAR_HEIGHT,
+      itemStyle: { color: getBarColor(theme, rating === highestRating), borderRadius },
       showBackground: true,
-      backgroundStyle: { color: theme.colors.surfaceMuted, borderRadius: 6 },
-      data: ratings.map((rating) => ({
-        value: rating,
-        itemStyle: { color: getBarColor(theme, rating === highestRating), borderRadius: 6 },
-      })),
-    },
+      backgroundStyle: { color: theme.colors.surfaceMuted, borderRadius },
+    })),
   };
 }

@@ -2,16 +2,11 @@ import { type ReactNode, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Chart } from '@/components/chart/chart';
-import type { BatchGroup } from '@/domain/batch-groups';
 import { formatBatchCount } from '@/domain/format-figures';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
-import { createColumnOption } from './bar-options';
+import { type Column, createColumnOption } from './bar-options';
 import { useShowGroup } from './group-sheet';
-
-export interface Column extends BatchGroup {
-  axisLabel: string;
-}
 
 interface ColumnChartProps {
   /** Memoize it: a new array redraws the chart. */
@@ -24,12 +19,10 @@ interface ColumnChartProps {
 export function ColumnChart({ rows, rowHeight, summary }: ColumnChartProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
-  const option = useMemo(() => {
-    const countRows = rows.map((columns) =>
-      columns.map(({ axisLabel, batches }) => ({ axisLabel, count: batches.length })),
-    );
-    return createColumnOption(countRows, rowHeight, theme);
-  }, [rows, rowHeight, theme]);
+  const option = useMemo(
+    () => createColumnOption(rows, rowHeight, theme),
+    [rows, rowHeight, theme],
+  );
 
   return (
     <View>

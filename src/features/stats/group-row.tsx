@@ -22,7 +22,7 @@ export function GroupRow({ group, detail }: GroupRowProps): ReactNode {
   const spokenRating = rating === null ? 'not rated' : `${formatRating(rating)} out of 5`;
   return (
     <Touchable
-      aria-label={`${name}, ${spokenRating}, ${detail}`}
+      aria-label={`${name}, ${detail}, ${spokenRating}`}
       onPress={() => showGroup(group)}
       style={styles.row}
     >

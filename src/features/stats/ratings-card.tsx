@@ -38,38 +38,40 @@ export function RatingsCard({ styleRatings }: { styleRatings: readonly StyleRati
   );
 }
 
-/** Names are native text, which wraps and scales. Every row is as high as the tallest name. */
+/** Names are native text, which wraps and scales. The bars follow the measured rows. */
 function RatingChart({ styleRatings }: { styleRatings: readonly StyleRating[] }): ReactNode {
   const theme = useTheme();
   const showGroup = useShowGroup();
-  const [rowHeight, setRowHeight] = useState(MIN_TOUCH_SIZE);
-  const option = useMemo(() => {
-    const ratings = styleRatings.map(({ rating }) => rating);
-    return createRatingOption(ratings, theme);
-  }, [styleRatings, theme]);
+  const [rowHeights, setRowHeights] = useState<Record<number, number>>({});
+  const { option, height } = useMemo(() => {
+    const rows = [];
+    let top = 0;
+    for (const [index, { rating }] of styleRatings.entries()) {
+      const rowHeight = rowHeights[index] ?? MIN_TOUCH_SIZE;
+      rows.push({ rating, centerY: top + rowHeight / 2 });
+      top += rowHeight;
+    }
+    return { option: createRatingOption(rows, theme), height: top };
+  }, [styleRatings, rowHeights, theme]);
+
+  function updateRowHeight(index: number, rowHeight: number): void {
+    setRowHeights((heights) => ({ ...heights, [index]: rowHeight }));
+  }
 
   return (
     <View>
       <View style={styles.bars}>
-        <Chart
-          option={option}
-          height={rowHeight * styleRatings.length}
-          summary="Bar chart of average rating by style"
-        />
+        <Chart option={option} height={height} summary="Bar chart of average rating by style" />
       </View>
-      {styleRatings.map((style) => (
+      {styleRatings.map((style, index) => (
         <Touchable
-          key={style.name}
-          aria-label={`${style.name}, ${formatRating(style.rating)} out of 5, ${formatSampleCount(style)}`}
+          key={index}
+          aria-label={`${style.name}, ${formatSampleCount(style)}, ${formatRating(style.rating)} out of 5`}
           onPress={() => showGroup(style)}
-          style={[styles.row, { minHeight: rowHeight }]}
+          onLayout={({ nativeEvent }) => updateRowHeight(index, nativeEvent.layout.height)}
+          style={styles.row}
         >
-          <View
-            style={styles.label}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setRowHeight((height) => Math.max(height, Math.ceil(layout.height)))
-            }
-          >
+          <View style={styles.label}>
             <Text variant="secondary" numberOfLines={5}>
               {style.name}
             </Text>
@@ -87,7 +89,12 @@ function RatingChart({ styleRatings }: { styleRatings: readonly StyleRating[] })
 }
 
 const styles = StyleSheet.create({
-  bars: { position: 'absolute', top: 0, left: '54%', right: 40 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  bars: { position: 'absolute', top: 0, left: '54%', right: 44 },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   label: { width: '52%', paddingVertical: spacing.xs },
 });

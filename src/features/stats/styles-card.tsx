@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chart, type ChartOption } from '@/components/chart/chart';
 import { Text } from '@/components/text';
@@ -17,6 +17,8 @@ import { ChartCard } from './chart-card';
 import { useShowGroup } from './group-sheet';
 
 const DONUT_SIZE = 144;
+/** At normal text size. With less room, the legend moves below the donut. */
+const MIN_LEGEND_WIDTH = 150;
 
 /** The chart palette has five hues and then a grey. The donut starts at the accent's hue. */
 const HUE_COUNT = 5;
@@ -63,6 +65,7 @@ function createDonutOption(slices: readonly ColoredSlice[]): ChartOption {
 
 export function StylesCard({ statistics }: { statistics: Statistics }): ReactNode {
   const showGroup = useShowGroup();
+  const { fontScale } = useWindowDimensions();
   const slices = useColoredSlices(statistics.styleSlices);
   const option = useMemo(() => createDonutOption(slices), [slices]);
 
@@ -89,7 +92,7 @@ export function StylesCard({ statistics }: { statistics: Statistics }): ReactNod
             </Text>
           </View>
         </View>
-        <View style={styles.legend}>
+        <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
           {slices.map(({ name, batches, color }, index) => (
             <Touchable
               key={index}
@@ -122,9 +125,10 @@ const styles = StyleSheet.create({
   },
   donut: { width: DONUT_SIZE, marginVertical: spacing.xs },
   total: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  legend: { flexGrow: 1, flexBasis: 150 },
+  legend: { flexGrow: 1, flexShrink: 1 },
   legendRow: {
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
