@@ -1,3 +1,4 @@
+import { gravitySchema } from '@/domain/batch';
 import { convertPlatoToGravity, normalizeGravity, roundGravity } from '@/domain/gravity';
 
 import { parseQuantity } from '../external/parse-quantity';
@@ -55,7 +56,11 @@ function isWithin(tolerance: number, first: number | null, second: number | null
 }
 
 function differsFromEstimate(gravity: number | null, estimate: number | null): boolean {
-  return gravity !== null && estimate !== null && !isWithin(ESTIMATE_TOLERANCE, gravity, estimate);
+  return (
+    gravitySchema.allows(gravity) &&
+    estimate !== null &&
+    !isWithin(ESTIMATE_TOLERANCE, gravity, estimate)
+  );
 }
 
 export function readGravities(recipe: SourceNode): RecipeGravities {

@@ -4,8 +4,9 @@ import { convertEbcToSrm } from '@/domain/units';
 import { joinParts } from '../external/clean-text';
 import { parseQuantity } from '../external/parse-quantity';
 import type { Recipe } from '../external/recipe-text';
-import { roundOptional } from '../external/source-batch';
+import { type RejectedValue, roundOptional } from '../external/source-batch';
 import {
+  findNonNumbers,
   getChild,
   getNumber,
   getPositiveNumber,
@@ -37,6 +38,7 @@ export interface BeerXmlRecord {
   /** From 0 to 5. */
   rating: number | null;
   tastingText: string;
+  rejectedValues: RejectedValue[];
 }
 
 const BEERSMITH_DEFAULT_RATING = 30;
@@ -76,6 +78,12 @@ function readRecipeRecord(node: SourceNode): BeerXmlRecord {
     notes: getText(node, 'NOTES'),
     rating: readRating(node),
     tastingText: getText(node, 'TASTE_NOTES'),
+    rejectedValues: findNonNumbers(node, {
+      OG: 'OG',
+      FG: 'FG',
+      IBU: 'IBU',
+      BATCH_SIZE: 'Batch size',
+    }),
   };
 }
 

@@ -57,6 +57,7 @@ function getRecipeFields(record: KeyedRecord, { settings }: ImportContext): Sour
     colorSrm: record.colorSrm,
     yeast: record.recipe.yeasts.map(({ name }) => name).join(', '),
     expectedAttenuation: record.expectedAttenuation,
+    rejectedValues: record.rejectedValues,
   });
 }
 
@@ -94,8 +95,8 @@ function toBrewedBatch(
     rating: record.rating,
     tastingText: record.tastingText,
     rejectedValues: isDateUnreadable
-      ? [{ label: 'Date', text: record.dateText, reason: 'isn’t a date' }]
-      : [],
+      ? [...record.rejectedValues, { label: 'Date', text: record.dateText, reason: 'isn’t a date' }]
+      : record.rejectedValues,
   };
 }
 

@@ -11,6 +11,7 @@ import {
   toBrewerSize,
 } from '../external/source-batch';
 import {
+  findNonNumbers,
   getChild,
   getChildren,
   getNumber,
@@ -133,5 +134,6 @@ export function readBatch(node: SourceNode, position: string, settings: Settings
     milestones: readMilestones(node),
     rating: ratingPoints && ratingPoints / RATING_POINTS_PER_STAR,
     tastingText: getText(node, 'tasteNotes'),
+    rejectedValues: findNonNumbers(node, { measuredOg: 'OG', measuredFg: 'FG' }),
   };
 }

@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 /** MD5 is the fastest of these hashes without a JIT, and a key needs no collision resistance. */
 export function hashRecord(recordText: string): string {
-  return bytesToHex(md5(utf8ToBytes(recordText)));
+  return bytesToHex(md5(utf8ToBytes(recordText.replaceAll('\u00a0', ' '))));
 }
 
 /** Returns a function that numbers repeated keys, so that identical records stay separate. */

@@ -45,11 +45,11 @@ const MONTHS_BY_NAME = new Map(
 );
 
 const TIME_PATTERN =
-  /(?:^|[\sT,]+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(?:(?:GMT|UTC)?\s?([-+]\d\d(?::?\d\d)?)|(Z|UTC|GMT))?$/i;
+  /(?:^|[\sT,]+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(?:(?:GMT|UTC)?\s?([-+]\d\d(?::?\d\d)?)|(Z|UTC|GMT))?(?: \(.*\))?$/i;
 /** Three numbers, optionally after a weekday. */
 const NUMERIC_DATE_PATTERN = /^(?:[a-z]+\.?,? )?(\d{1,4}) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{1,4})\.?$/i;
 const COMPACT_DATE_PATTERN = /^(\d{4}|\d\d)(\d\d)(\d\d)$/;
-const MAX_DATE_LENGTH = 60;
+const MAX_DATE_LENGTH = 80;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 const SECONDS_PER_DAY = 86_400;
 /** The spreadsheet serial number of 1970-01-01. */

@@ -1,5 +1,6 @@
 import { cleanText } from './clean-text';
 import { parseQuantity } from './parse-quantity';
+import type { RejectedValue } from './source-batch';
 
 /** A parsed JSON object or XML element. Any property can be missing or have any type. */
 export type SourceNode = Readonly<Record<string, unknown>>;
@@ -39,4 +40,14 @@ export function getNumber(node: SourceNode, key: string): number | null {
 export function getPositiveNumber(node: SourceNode, key: string): number | null {
   const value = getNumber(node, key);
   return value !== null && value > 0 ? value : null;
+}
+
+/** Returns the properties, labelled by `labelsByKey`, whose text is not a number. */
+export function findNonNumbers(
+  node: SourceNode,
+  labelsByKey: Record<string, string>,
+): RejectedValue[] {
+  return Object.entries(labelsByKey)
+    .filter(([key]) => getText(node, key) !== '' && getNumber(node, key) === null)
+    .map(([key, label]) => ({ label, text: getText(node, key), reason: 'isn’t a number' }));
 }

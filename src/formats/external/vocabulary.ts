@@ -35,7 +35,7 @@ const STATUS_PATTERNS: PatternList<Status> = [
   ],
   [
     'complete',
-    /^(complete(d)?|archived|done|finished|bottled|kegged|packaged|ready|drinking|on tap|gone|kicked|consumed|fertig)\b/,
+    /^(complete(d)?|archived|done|finished|bottled|kegged|packaged|ready|drinking|dr[au]nk|on tap|gone|kicked|consumed|fertig)\b/,
   ],
 ];
 

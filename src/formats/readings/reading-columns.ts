@@ -38,6 +38,12 @@ function scoreTimeColumn(table: Table, column: TableColumn): number {
   return 1 + (hasTime ? 2 : 0) + (isUnambiguous ? 1 : 0);
 }
 
+function listsDistinctBeers(table: Table): boolean {
+  const column = table.columns.find(({ title }) => title === 'beer');
+  const names = column ? getSampleValues(table, column) : [];
+  return names.length > 1 && new Set(names).size === names.length;
+}
+
 /** Returns null unless `table` is a hydrometer log. */
 export function findReadingColumns(table: Table): ReadingColumns | null {
   const findColumns = (pattern: RegExp): TableColumn[] =>
@@ -48,7 +54,8 @@ export function findReadingColumns(table: Table): ReadingColumns | null {
     .sort((first, second) => second.score - first.score)
     .map(({ column }) => column);
   const [time] = timeColumns;
-  if (!gravity || !time || findColumns(BATCH_PATTERN).length > 0) return null;
+  if (!gravity || !time || findColumns(BATCH_PATTERN).length > 0 || listsDistinctBeers(table))
+    return null;
   return {
     time,
     timeOfDay: timeColumns.find((column) =>

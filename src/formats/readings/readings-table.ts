@@ -1,6 +1,7 @@
 import { calculateMedian } from '@/domain/decimal';
 import { formatCount } from '@/domain/format-figures';
 import { convertPlatoToGravity } from '@/domain/gravity';
+import { capitalize } from '@/domain/text';
 import { convertFahrenheitToCelsius } from '@/domain/units';
 
 import { joinParts, truncateText } from '../external/clean-text';
@@ -58,6 +59,11 @@ function resolveTemperatureUnit(
   return report.askQuestion(question, null) ?? 'celsius';
 }
 
+/** 'RED', 'Red' and 'red.' name the same hydrometer. */
+function formatSeriesName(cell: string): string {
+  return capitalize(cell.normalize('NFKC').toLowerCase().replace(/\.$/, ''));
+}
+
 /** Returns null when the log holds one series, or when the brewer wants all of them. */
 function askSeries(seriesNames: readonly string[], report: ImportReport): string | null {
   if (seriesNames.length < 2 || seriesNames.length > MAX_SERIES_COUNT) return null;
@@ -88,7 +94,7 @@ export function createReadingsPreviewBuilder(
     return {
       position: row.position,
       seriesName: joinParts(
-        columns.series.map((column) => getCell(row, column)),
+        columns.series.map((column) => formatSeriesName(getCell(row, column))),
         ' · ',
       ),
       time: parseDate(timeText),

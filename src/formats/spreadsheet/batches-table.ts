@@ -1,6 +1,7 @@
 import { idSchema } from '@/domain/batch';
 
 import { buildBatches } from '../external/build-batches';
+import { toSingleLine, truncateText } from '../external/clean-text';
 import { createDateResolver } from '../external/date-order';
 import { createKeyNumberer, hashRecord } from '../external/import-key';
 import { ImportReport } from '../external/import-report';
@@ -23,12 +24,15 @@ const SUMMARY_ROW_PATTERN = /^((grand |sub)?totals?|sum|averages?|avg|mean):?$/i
 /** Columns whose header would add nothing to their text. */
 const PLAIN_TEXT_TITLE_PATTERN = /^(notes?|comments?|observations?|remarks|recipe|tasting notes?)$/;
 const PREVIEW_SAMPLE_COUNT = 3;
+const MAX_SAMPLE_LENGTH = 40;
+/** Units that a cell's number format can add or remove. */
+const FORMAT_UNIT_PATTERN = /^(%|l|gal|sg|ibu|srm|ebc)?$/;
 
 /** Sorted cells and plain numbers keep the hash equal when the file is saved in another way. */
 function hashRow({ cells }: TableRow): string {
   const values = cells.filter(Boolean).map((cell) => {
     const quantity = parseQuantity(cell);
-    return quantity ? `${quantity.value}${quantity.unit}` : cell;
+    return quantity && FORMAT_UNIT_PATTERN.test(quantity.unit) ? String(quantity.value) : cell;
   });
   return `csv:${hashRecord(values.sort().join('\n'))}`;
 }
@@ -67,7 +71,9 @@ export function createBatchesPreviewBuilder(
   const rowHashes = table.rows.map(hashRow);
   const previewColumns = table.columns.map((column) => ({
     header: column.header,
-    sampleValues: [...new Set(getSampleValues(table, column))].slice(0, PREVIEW_SAMPLE_COUNT),
+    sampleValues: [...new Set(getSampleValues(table, column))]
+      .slice(0, PREVIEW_SAMPLE_COUNT)
+      .map((value) => truncateText(toSingleLine(value), MAX_SAMPLE_LENGTH)),
   }));
 
   function createRowFormat(

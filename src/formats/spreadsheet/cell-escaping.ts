@@ -4,7 +4,7 @@
  */
 export const FORMULA_PATTERN = /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
 
-const TAG_PATTERN = /\s*"((?:[^"]|"")*)"|[^,;\n]+/g;
+const TAG_PATTERN = / *"((?:[^"]|"")*)"|[^,;\n]+/g;
 
 /** Removes the apostrophe that keeps `cell` from being evaluated as a formula. */
 export function unescapeFormula(cell: string): string {

@@ -8,7 +8,7 @@ import { findBuiltInStyleName, parseMethod, parseStatus, toWords } from '../exte
 import { type BatchField, type ColumnMapping, isRepeatableField } from './batch-fields';
 import { parseRating, parseVolumeUnit } from './cell-units';
 import { EXPORT_COLUMNS } from './export-columns';
-import { getHeaderRank, HEADER_PATTERNS } from './header-patterns';
+import { getHeaderRank, HEADER_PATTERNS, isEstimateHeader } from './header-patterns';
 import { getSampleValues, type Table, type TableColumn } from './table';
 
 type CellTest = (cell: string) => unknown;
@@ -53,16 +53,12 @@ const CELL_TESTS: Partial<Record<BatchField, CellTest>> = {
   batchId: (cell) => /^[\da-f]{8}-[\da-f-]{27}$/i.test(cell),
 };
 
-const ESTIMATE_PATTERN = /\b(est|estimated?|target|expected|predicted|planned)\b/;
-const PROCESS_GRAVITY_PATTERN = /boil|mash|run|sparge|current/;
+/** A header that qualifies a gravity in an unknown way may not be the measured OG or FG. */
+const QUALIFIED_GRAVITY_PATTERN = /boil|mash|run|sparge|current|\b(og|fg)\b/;
 
 /** Returns the share of values that pass `test`, or `emptyShare` for an empty column. */
 function getPassingShare({ values }: SampledColumn, test: CellTest, emptyShare: number): number {
   return values.length === 0 ? emptyShare : values.filter(test).length / values.length;
-}
-
-function isEstimateColumn({ header }: TableColumn, field: BatchField): boolean {
-  return ['og', 'fg', 'abv'].includes(field) && ESTIMATE_PATTERN.test(toWords(header));
 }
 
 /** Content outranks the header: a free-text "Original Gravity" loses to a numeric "OG". */
@@ -74,7 +70,7 @@ function findColumnByHeader(
   return (
     columns
       .map((column) => ({ column, rank: getHeaderRank(field, column.title) }))
-      .filter(({ column, rank }) => rank !== -1 && !isEstimateColumn(column, field))
+      .filter(({ rank }) => rank !== -1)
       .map(({ column, rank }) => ({
         column,
         rank,
@@ -99,7 +95,7 @@ function findGravityPair(columns: readonly SampledColumn[]): SampledColumn[] {
     ) ?? 0;
   const gravityColumns = columns.filter(
     (column) =>
-      getPassingShare(column, isGravity, 0) > 0.5 && !PROCESS_GRAVITY_PATTERN.test(column.title),
+      getPassingShare(column, isGravity, 0) > 0.5 && !QUALIFIED_GRAVITY_PATTERN.test(column.title),
   );
   return gravityColumns.length === 2
     ? gravityColumns.sort((first, second) => getMean(second) - getMean(first))
@@ -140,13 +136,15 @@ export function guessMapping(table: Table): ColumnMapping {
     );
   }
 
+  for (const column of freeColumns) {
+    if (isEstimateHeader(column.header)) assign('recipe', column);
+  }
   for (const [field, test] of Object.entries(CELL_TESTS) as [BatchField, CellTest][]) {
     assign(field, findColumnByHeader(freeColumns, field, test));
   }
   for (const field of (Object.keys(HEADER_PATTERNS) as BatchField[]).filter(isRepeatableField)) {
     for (const column of freeColumns) {
-      const isEstimate = field === 'recipe' && getHeaderRank(field, toWords(column.header)) > 0;
-      if (isEstimate || getHeaderRank(field, column.title) !== -1) assign(field, column);
+      if (getHeaderRank(field, column.title) !== -1) assign(field, column);
     }
   }
 

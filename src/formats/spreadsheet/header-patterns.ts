@@ -1,10 +1,15 @@
+import { toWords } from '../external/vocabulary';
 import type { BatchField } from './batch-fields';
+
+const ESTIMATE_WORD_PATTERN =
+  /\b(est|estimated?|target|goal|expected|predicted|projected|planned|recipe|calc(ulated)?(?! abv))\b/;
+const FIGURE_WORD_PATTERN = /\b(og|fg|gravity|abv)\b/;
 
 /** Patterns for a column's `title`, the best match first. */
 export const HEADER_PATTERNS: Partial<Record<BatchField, readonly RegExp[]>> = {
   name: [
     /^((our|my) )?((beer|batch|brew) )?(name|title)$/,
-    /^(name of (the )?(beer|brew)|beer|bier|biere|cerveza|(bier|sud) ?na(me|am)|naam|nom|nombre|nome|namn|navn|nazwa|nimi)$/,
+    /^(name of (the )?(beer|brew)|beer|bier|biere|cerveza|(bier|sud) ?na(me|am)|bezeichnung|naam|nom|nombre|nome|namn|navn|nazwa|nimi)$/,
     /^(batch|brew|sud)$/,
   ],
   recipeName: [/^((beer )?recipe( name)?|rezept|recept|recette|receta|kit( name)?)$/],
@@ -34,23 +39,23 @@ export const HEADER_PATTERNS: Partial<Record<BatchField, readonly RegExp[]>> = {
   batchSize: [
     /^(batch (size|vol(ume)?)|size)( in)?( l|lit(re|er)s|gal(lons)?)?$/,
     /^(final|ferment[eo]r) (vol(ume)?|size)( l|gal)?$|^vol(ume)? (in|into|to) ferment[eo]r$/,
-    /^(vol(ume|umen|ym|um)?|quant?ity|qty|amount|yield|menge|ausschlag|hoeveelheid|inhoud)( in)?( l|lit(re|er)s|gal(lons)?)?$/,
+    /^(vol(ume|umen|ym|um)?|quant?ity|qty|amount|yield|(ausschlag)?menge|ausschlag|hoeveelheid|inhoud)( in)?( l|lit(re|er)s|gal(lons)?)?$/,
     /^(lit(re|er)s?|gal(lons)?)$/,
   ],
   sizeUnit: [/^((batch )?size |vol(ume)? )?units?$/],
   og: [
-    /^((actual|measured) (og|original gravity)|(og|original gravity) (actual|measured))$/,
+    /^((actual|measured|corrected) (og|original gravity)|(og|original gravity) (actual|measured))$/,
     /^(og|o g|(orig(inal)?|start(ing)?|initial) (gravity|sg|extract))( sg| plato| p| brix)?$/,
     /^(stammwurze|begin ?sg|densite initiale|densidad inicial|di|oe)$/,
   ],
   fg: [
-    /^((actual|measured) (fg|final gravity)|(fg|final gravity) (actual|measured))$/,
+    /^((actual|measured|corrected) (fg|final gravity)|(fg|final gravity) (actual|measured))$/,
     /^(fg|f g|(final|finish(ing)?|end(ing)?|terminal) (gravity|sg|extract))( sg| plato| p| brix)?$/,
     /^(restextrakt|eind ?sg|densite finale|densidad final|df|tg)$/,
   ],
   abvManual: [/^(manual abv|abv manual)$/],
   abv: [
-    /^((actual|measured|final) )?(abv|alc(ohol)?|alk(ohol)?|alcool)( vol| by volume| actual| percent)?$/,
+    /^((actual|measured|final|calc(ulated)?) )?(abv|alc(ohol)?|alk(ohol)?|alcool)( vol| by volume| actual| percent)?$/,
   ],
   ibu: [/^(ibus?|bitterness( ibu)?|bittere|ebu)$/],
   color: [/^(colou?r|farbe|kleur|couleur)( srm| ebc)?$|^(srm|ebc)$/],
@@ -64,8 +69,6 @@ export const HEADER_PATTERNS: Partial<Record<BatchField, readonly RegExp[]>> = {
   tastingNotes: [/^(tast(e|ing)( notes?)?|review|verdict)$/],
   recipe: [
     /^((beer )?recipe|ingredients|grain ?bill|grains?|grist|malts?|fermentables|hops?( schedule| used)?|adjuncts)$/,
-    /\b(est|estimated?|target|expected|predicted|planned)\b.*\b(og|fg|gravity|abv)\b/,
-    /\b(og|fg|gravity|abv)\b.*\b(est|estimated?|target|expected|predicted|planned)\b/,
   ],
   observations: [
     /^(notes?|comments?|observations?|remarks|description|notizen|bemerkung(en)?|opmerkingen)$/,
@@ -74,8 +77,14 @@ export const HEADER_PATTERNS: Partial<Record<BatchField, readonly RegExp[]>> = {
 
 const ALL_PATTERNS = Object.values(HEADER_PATTERNS).flat();
 
+/** Reads the whole header, because the qualifier can be in brackets: 'OG (target)'. */
+export function isEstimateHeader(header: string): boolean {
+  const words = toWords(header);
+  return ESTIMATE_WORD_PATTERN.test(words) && FIGURE_WORD_PATTERN.test(words);
+}
+
 export function isBatchTitle(title: string): boolean {
-  return ALL_PATTERNS.some((pattern) => pattern.test(title));
+  return ALL_PATTERNS.some((pattern) => pattern.test(title)) || isEstimateHeader(title);
 }
 
 /** Returns the index of the first pattern of `field` that matches `title`, or -1. */

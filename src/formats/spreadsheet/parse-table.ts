@@ -1,6 +1,9 @@
 import Papa from 'papaparse';
 
-import { cleanText, joinParts, toSingleLine } from '../external/clean-text';
+import { formatCount } from '@/domain/format-figures';
+
+import { cleanText, joinParts, toSingleLine, truncateText } from '../external/clean-text';
+import { ImportError } from '../external/import-error';
 import { ImportReport } from '../external/import-report';
 import { parseDate } from '../external/parse-date';
 import { parseQuantity } from '../external/parse-quantity';
@@ -13,6 +16,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_SEARCH_ROWS = 30;
 const MAX_HEADER_SEARCH_LENGTH = 100_000;
 const MAX_HEADER_LENGTH = 100;
+const MAX_COLUMN_COUNT = 1024;
 const UNIT_CELL_PATTERN =
   /^[([]?(%|°? ?[cfp]|sg|plato|brix|l|ml|hl|lit(re|er)s?|gal(lons?)?|ibus?|srm|ebc|k?g|oz|lbs?|min|days?|units?|-|[dmy]+[-/.][dmy]+[-/.][dmy]+)?[)\]]?$/i;
 const DECIMAL_COMMA_PATTERN = /^-?\d+,\d+ ?%?$/;
@@ -87,9 +91,7 @@ function isDataRow(cells: readonly string[]): boolean {
 }
 
 function isUnitsRow(cells: readonly string[]): boolean {
-  return (
-    cells.some((cell) => /\w|%/.test(cell)) && cells.every((cell) => UNIT_CELL_PATTERN.test(cell))
-  );
+  return cells.some(Boolean) && cells.every((cell) => UNIT_CELL_PATTERN.test(cell));
 }
 
 /** Returns null when `rawText` has no row that could be a header. */
@@ -97,6 +99,11 @@ export function parseTable(rawText: string, isKnownTitle: TitlePredicate): Table
   const text = cleanText(rawText);
   const layout = findLayout(text, isKnownTitle);
   if (!layout) return null;
+  if (layout.cells.length > MAX_COLUMN_COUNT) {
+    throw new ImportError(
+      `A spreadsheet can have up to ${formatCount(MAX_COLUMN_COUNT, 'column')}.`,
+    );
+  }
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: getFullDelimiter(text, layout),
     newline: '\n',
@@ -108,8 +115,9 @@ export function parseTable(rawText: string, isKnownTitle: TitlePredicate): Table
   let dataIndex = layout.rowIndex + (hasHeader ? 1 : 0);
   const unitCells = isUnitsRow(allRows[dataIndex] ?? []) ? (allRows[dataIndex++] ?? []) : [];
   const columns = firstCells.map((cell, index) => {
-    const unit = unitCells[index]?.replace(/[()[\]]/g, '');
-    const name = (hasHeader && toSingleLine(cell)) || `Column ${index + 1}`;
+    const unit = unitCells[index]?.replace(/[()[\]]|^-$/g, '');
+    const name =
+      (hasHeader && truncateText(toSingleLine(cell), MAX_HEADER_LENGTH)) || `Column ${index + 1}`;
     const header = joinParts([name, unit ? `(${unit})` : ''], ' ');
     return { index, header, title: toTitle(header) };
   });

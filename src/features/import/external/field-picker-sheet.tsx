@@ -4,7 +4,6 @@ import { OptionRow } from '@/components/option-row';
 import { Sheet } from '@/components/sheet';
 import { SheetList } from '@/components/sheet-list';
 import { Text } from '@/components/text';
-import { toSingleLine } from '@/formats/external/clean-text';
 import type { PreviewColumn } from '@/formats/external/import-types';
 import { BATCH_FIELD_LABELS, type BatchField } from '@/formats/spreadsheet/batch-fields';
 
@@ -27,7 +26,7 @@ export function FieldPickerSheet({
   return (
     <Sheet isTall title={`Import “${column.header}” as`} closeLabel="Close" {...sheet}>
       <Text variant="secondary" color="textMuted" numberOfLines={2}>
-        {column.sampleValues.map(toSingleLine).join(' · ') || 'This column is empty.'}
+        {column.sampleValues.join(' · ') || 'This column is empty.'}
       </Text>
       <SheetList
         data={FIELDS}

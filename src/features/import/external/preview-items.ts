@@ -60,8 +60,7 @@ export function createNoticeTabs(notices: readonly Notice[]): PreviewTab[] {
     },
     {
       label: 'Defaults',
-      count: defaultItems.length,
-      caption: 'Used where the file has a gap. You can edit them afterwards.',
+      caption: 'Used where the file has a gap.',
       items: defaultItems,
     },
   ];

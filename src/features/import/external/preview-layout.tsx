@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Chip, ChipGroup } from '@/components/chip';
 import { ScreenFooter, useContentInsets } from '@/components/screen';
 import { Text } from '@/components/text';
 import type { ImportPreview } from '@/formats/external/import-types';
@@ -12,6 +11,7 @@ import { spacing } from '@/theme/theme';
 import type { PreviewTab } from './preview-items';
 import { PreviewRow } from './preview-row';
 import type { PreviewSession } from './preview-session';
+import { PreviewTabs } from './preview-tabs';
 import { QuestionCard } from './question-card';
 
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -25,10 +25,6 @@ interface PreviewLayoutProps {
   action: { label: string; onPress: () => void } | null;
   /** Displayed between the questions and the tabs. */
   children?: ReactNode;
-}
-
-function getTabLabel({ label, count }: PreviewTab): string {
-  return count === undefined ? label : `${label} ${count.toLocaleString('en-US')}`;
 }
 
 function PreviewFooter({
@@ -83,24 +79,11 @@ export function PreviewLayout({
       ))}
       {children}
       {selectedTab ? (
-        <View role="radiogroup" aria-label="Show">
-          <ChipGroup>
-            {tabs.map((tab) => (
-              <Chip
-                key={tab.label}
-                role="radio"
-                label={getTabLabel(tab)}
-                isSelected={tab === selectedTab}
-                onPress={() => setSelectedLabel(tab.label)}
-              />
-            ))}
-          </ChipGroup>
-          {selectedTab.caption ? (
-            <Text variant="secondary" color="textMuted" style={styles.caption}>
-              {selectedTab.caption}
-            </Text>
-          ) : null}
-        </View>
+        <PreviewTabs
+          tabs={tabs}
+          selectedTab={selectedTab}
+          onSelect={({ label }) => setSelectedLabel(label)}
+        />
       ) : null}
     </View>
   );
@@ -125,6 +108,5 @@ export function PreviewLayout({
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   title: { gap: 2, paddingTop: spacing.sm },
-  caption: { paddingVertical: spacing.xs },
   button: { flex: 1 },
 });

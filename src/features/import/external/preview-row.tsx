@@ -9,7 +9,8 @@ import { Touchable } from '@/components/touchable';
 import { calculateFigures } from '@/domain/batch-figures';
 import { formatAbv, formatGravity, formatVolume } from '@/domain/format-figures';
 import { getDisplaySrm } from '@/domain/styles';
-import { joinParts, toSingleLine } from '@/formats/external/clean-text';
+import { joinParts } from '@/formats/external/clean-text';
+import { formatFigures } from '@/formats/external/recipe-text';
 import { BATCH_FIELD_LABELS } from '@/formats/spreadsheet/batch-fields';
 import { useDateFormatter, useSettings } from '@/store/hooks';
 import { radius, spacing } from '@/theme/theme';
@@ -22,11 +23,14 @@ type ItemOf<Kind extends PreviewItem['kind']> = Extract<PreviewItem, { kind: Kin
 function BatchRow({ batch, isInLog }: ItemOf<'batch'>): ReactNode {
   const styles = useStyles();
   const { formatDate } = useDateFormatter();
-  const { gravityUnit, units } = useSettings();
+  const settings = useSettings();
+  const { gravityUnit, units } = settings;
   const { og, fg, brewDate } = batch;
   const { abv } = calculateFigures(batch);
   const gravities =
-    (og ?? fg) !== null && `${formatGravity(og, gravityUnit)} → ${formatGravity(fg, gravityUnit)}`;
+    og !== null && fg !== null
+      ? `${formatGravity(og, gravityUnit)} → ${formatGravity(fg, gravityUnit)}`
+      : formatFigures({ og, fg, abv: null }, settings);
   const description = joinParts(
     [batch.style, brewDate && formatDate(brewDate, 'shortWithYear')],
     ' · ',
@@ -69,11 +73,10 @@ function ColumnRow({ column, field, onPress }: ItemOf<'column'>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = field === 'observations' || field === 'ignored' ? 'textMuted' : 'accent';
-  const samples = column.sampleValues.map(toSingleLine).join(' · ') || 'Empty';
+  const samples = column.sampleValues.join(' · ') || 'Empty';
   return (
     <Touchable
-      aria-label={`${column.header}, ${BATCH_FIELD_LABELS[field]}`}
-      accessibilityHint={samples}
+      aria-label={`${column.header}, ${BATCH_FIELD_LABELS[field]}, ${samples}`}
       onPress={() => onPress()}
       style={styles.row}
     >

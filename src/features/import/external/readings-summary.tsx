@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { GravityChart } from '@/components/chart/gravity-chart';
@@ -31,18 +32,18 @@ export function ReadingsSummary({ readings }: { readings: ImportedReading[] }): 
 
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last) return null;
-  const describeReading = ({ gravity, takenAt }: ImportedReading): string =>
-    `${formatGravity(gravity, gravityUnit)} on ${formatDate(getCalendarDateOf(takenAt), 'shortWithYear')}`;
-  const summary =
-    first === last
-      ? describeReading(first)
-      : `From ${describeReading(first)} to ${describeReading(last)}`;
+  const formatSpan = (format: (reading: ImportedReading) => string): string =>
+    format(first) === format(last) ? format(first) : `${format(first)} to ${format(last)}`;
+  const summary = formatSpan(({ gravity }) => formatGravity(gravity, gravityUnit));
   return (
     <Card>
-      <Text variant="secondary" isBold>
-        {summary}
-      </Text>
-      <GravityChart {...curves} summary={summary} />
+      <View>
+        <Text variant="cardTitle">{summary}</Text>
+        <Text variant="secondary" color="textMuted">
+          {formatSpan(({ takenAt }) => formatDate(getCalendarDateOf(takenAt), 'shortWithYear'))}
+        </Text>
+      </View>
+      <GravityChart {...curves} summary={`Gravity chart: ${summary}`} />
     </Card>
   );
 }

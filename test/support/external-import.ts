@@ -1,0 +1,52 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { createDefaultSettings, type Settings } from '@/domain/settings';
+import type {
+  BatchesPreview,
+  ImportChoices,
+  ImportPreview,
+  ReadingsPreview,
+} from '@/formats/external/import-types';
+import { parseExternalFile } from '@/formats/external/parse-external-file';
+
+interface PreviewOptions extends Partial<ImportChoices> {
+  settings?: Partial<Settings>;
+}
+
+export function readImportFixture(fileName: string): string {
+  return fs.readFileSync(path.join(__dirname, '../fixtures/import', fileName), 'utf8');
+}
+
+/** Previews `content` on 11 January 2027, for a brewer who uses metric units. */
+export function previewFile(
+  content: string | Uint8Array,
+  { answers = {}, columnMapping = null, settings }: PreviewOptions = {},
+): ImportPreview {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  const context = {
+    today: '2027-01-11',
+    settings: { ...createDefaultSettings('metric'), ...settings },
+  };
+  return parseExternalFile(bytes)({ answers, columnMapping }, context);
+}
+
+export function previewBatches(
+  content: string | Uint8Array,
+  options?: PreviewOptions,
+): BatchesPreview {
+  const preview = previewFile(content, options);
+  if (preview.kind !== 'batches') throw new Error(`preview.kind is '${preview.kind}'`);
+  return preview;
+}
+
+export function previewReadings(content: string, options?: PreviewOptions): ReadingsPreview {
+  const preview = previewFile(content, options);
+  if (preview.kind !== 'readings') throw new Error(`preview.kind is '${preview.kind}'`);
+  return preview;
+}
+
+/** Returns each notice as 'subject: message'. */
+export function getNoticeTexts({ notices }: ImportPreview): string[] {
+  return notices.map(({ subject, message }) => `${subject}: ${message}`);
+}
