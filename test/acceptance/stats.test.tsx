@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildBatch, buildTastingNote } from '../support/builders';
+import { buildBatch, buildReading, buildTastingNote } from '../support/builders';
 import { flushUpdates, renderApp } from '../support/render-app';
 
 // Jest cannot run the adapter's import(), so this loads the same real SvgChart synchronously.
@@ -39,8 +39,9 @@ async function layOutChart(name, width = 300) {
 const getPaths = (chart) => chart.queryAll(({ type }) => type === 'RNSVGPath');
 
 test('check 11: with one batch, Stats asks for more batches', async () => {
-  const { press } = await renderApp({ batches: [buildBatch({ og: 1.05, fg: 1.01 })] });
-  await press('button', 'Stats');
+  const { user } = await renderApp({ batches: [buildBatch({ og: 1.05, fg: 1.01 })] });
+  // A tab's role differs between iOS and Android.
+  await user.press(screen.getByLabelText('Stats'));
   expect(screen.getByText(EMPTY_MESSAGE)).toBeVisible();
 });
 
@@ -59,6 +60,13 @@ test('All years draws twelve months for each year', async () => {
   const { press } = await renderStats();
   await press('radio', 'All years');
   expect(getPaths(await layOutChart(/a row for each year/))).toHaveLength(24);
+});
+
+test('SvgChart draws a gravity curve', async () => {
+  const batch = buildBatch({ id: 'logged', og: 1.05, readings: [buildReading()] });
+  await renderApp({ initialUrl: '/compare?ids=logged,pale', batches: [batch, ...batches] });
+  const chart = await layOutChart(/^Gravity by day/);
+  expect(getPaths(chart).filter(({ props }) => props.strokeWidth === 2.5)).toHaveLength(1);
 });
 
 test('tapping a slice on the phone surface lists its batches', async () => {

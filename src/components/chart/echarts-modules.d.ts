@@ -1,17 +1,17 @@
 // ECharts publishes no declarations beside its per-module entry points.
 
 declare module 'echarts/lib/chart/bar/install.js' {
-  export { BarChart as install } from 'echarts/charts';
+  export const install: typeof import('echarts/charts').BarChart;
 }
 
 declare module 'echarts/lib/chart/line/install.js' {
-  export { LineChart as install } from 'echarts/charts';
+  export const install: typeof import('echarts/charts').LineChart;
 }
 
 declare module 'echarts/lib/chart/pie/install.js' {
-  export { PieChart as install } from 'echarts/charts';
+  export const install: typeof import('echarts/charts').PieChart;
 }
 
 declare module 'echarts/lib/component/grid/installSimple.js' {
-  export { GridSimpleComponent as install } from 'echarts/components';
+  export const install: typeof import('echarts/components').GridSimpleComponent;
 }

@@ -58,6 +58,7 @@ export function FiguresTable({ batches }: { batches: readonly Batch[] }): ReactN
               color={row.isDifferent ? 'text' : 'textMuted'}
               isBold={row.isDifferent}
               numberOfLines={6}
+              maxFontSizeMultiplier={row.values.length > 2 ? 1.4 : 2}
               style={styles.cell}
             >
               {value}
