@@ -17,6 +17,7 @@ import { refreshDestination } from './destination';
 import { getLogFingerprint } from './log-fingerprint';
 
 type BackupTrigger = 'automatic' | 'manual';
+type BackupWriter = typeof import('./write-backup');
 
 /** Lets the screen that the brewer opened render first. */
 const START_DELAY_MS = 3000;
@@ -27,6 +28,12 @@ const getScheduler = defineStoreSlice(() => ({
   enqueueRun: pLimit(1),
   controller: new AbortController(),
 }));
+
+/** Keeps the export code out of the launch. */
+function loadBackupWriter(): BackupWriter {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates it on first use.
+  return require('./write-backup') as BackupWriter;
+}
 
 async function shouldBackUp(store: Store, trigger: BackupTrigger): Promise<boolean> {
   const status = await loadBackupStatus(store);
@@ -49,8 +56,7 @@ async function backUpLog(store: Store, trigger: BackupTrigger, signal: AbortSign
   const state = getBackupState(store);
   state.progressPercent = 0;
   const destinationName = await getDestinationName(store);
-  // Imported on demand, so that the export code is not evaluated at start-up.
-  const { writeBackup, pruneBackups } = await import('./write-backup');
+  const { writeBackup, pruneBackups } = loadBackupWriter();
   const backup = await writeBackup(store, {
     signal,
     onProgress: (fraction) => (state.progressPercent = Math.floor(fraction * 100)),
