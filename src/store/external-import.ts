@@ -10,6 +10,7 @@ import type {
 } from '@/formats/external/import-types';
 import { selectReadings } from '@/formats/readings/select-readings';
 import type { AppFile } from '@/services/file-storage';
+import type { Log } from '@/storage/generation';
 
 import { createBatchRecord } from './batch-actions';
 import { replaceLog } from './replace-log';
@@ -50,61 +51,63 @@ function assignIds<Item extends { id: string }>(
   return items.map((item) => ({ ...item, id: services.system.createId() }));
 }
 
-/** Adds the batches that the log lacks, all or nothing and undoably. Resolves to their count. */
-export async function importBatches(
-  store: Store,
-  importedBatches: readonly ImportedBatch[],
-  options?: TaskOptions,
-): Promise<number> {
-  let addedCount = 0;
-  await replaceLog(
-    store,
-    (log) => {
-      const newBatches = selectNewBatches(importedBatches, log.batches).map((batch) =>
-        createBatchRecord(store, {
-          ...batch,
-          milestones: assignIds(store, batch.milestones),
-          tastingNotes: assignIds(store, batch.tastingNotes),
-        }),
-      );
-      addedCount = newBatches.length;
-      return { ...log, batches: [...log.batches, ...newBatches] };
-    },
-    { ...options, isUndoable: true },
-  );
-  return addedCount;
-}
-
-/** Adds the readings that the batch lacks and has room for, undoably. Resolves to their count. */
-export async function importReadings(
-  store: Store,
-  batchId: string,
-  importedReadings: readonly ImportedReading[],
-  options?: TaskOptions,
-): Promise<number> {
-  let addedCount = 0;
-  await replaceLog(
-    store,
-    (log) => {
-      const batch = log.batches.find(({ id }) => id === batchId);
-      if (!batch) throw new UserError('This batch no longer exists.');
-      const { readings } = selectReadings(importedReadings, batch.readings);
-      addedCount = readings.length;
-      const updatedBatch = {
-        ...batch,
-        readings: [...batch.readings, ...assignIds(store, readings)],
-        updatedAt: getNextUpdatedAt(store, batch),
-      };
-      return { ...log, batches: upsertRecord(log.batches, updatedBatch) };
-    },
-    { ...options, isUndoable: true },
-  );
-  return addedCount;
-}
-
 /** Later than the batch's own, so that the import wins a merge after the clock was set back. */
 function getNextUpdatedAt({ services }: Store, { updatedAt }: Batch): string {
   return new Date(
     Math.max(services.system.getNow().getTime(), Date.parse(updatedAt) + 1),
   ).toISOString();
+}
+
+/** Applies `addRecords` to the latest batches, all or nothing and undoably. */
+async function writeImport(
+  store: Store,
+  options: TaskOptions | undefined,
+  addRecords: (batches: readonly Batch[]) => { batches: readonly Batch[]; addedCount: number },
+): Promise<number> {
+  let addedCount = 0;
+  const buildLog = (log: Log): Log => {
+    const result = addRecords(log.batches);
+    addedCount = result.addedCount;
+    return { ...log, batches: result.batches };
+  };
+  await replaceLog(store, buildLog, { ...options, isUndoable: true });
+  return addedCount;
+}
+
+/** Adds the batches that the log lacks. Resolves to their count. */
+export function importBatches(
+  store: Store,
+  importedBatches: readonly ImportedBatch[],
+  options?: TaskOptions,
+): Promise<number> {
+  return writeImport(store, options, (batches) => {
+    const newBatches = selectNewBatches(importedBatches, batches).map((batch) =>
+      createBatchRecord(store, {
+        ...batch,
+        milestones: assignIds(store, batch.milestones),
+        tastingNotes: assignIds(store, batch.tastingNotes),
+      }),
+    );
+    return { batches: [...batches, ...newBatches], addedCount: newBatches.length };
+  });
+}
+
+/** Adds the readings that the batch lacks and has room for. Resolves to their count. */
+export function importReadings(
+  store: Store,
+  batchId: string,
+  importedReadings: readonly ImportedReading[],
+  options?: TaskOptions,
+): Promise<number> {
+  return writeImport(store, options, (batches) => {
+    const batch = batches.find(({ id }) => id === batchId);
+    if (!batch) throw new UserError('This batch no longer exists.');
+    const { readings } = selectReadings(importedReadings, batch.readings);
+    const updatedBatch = {
+      ...batch,
+      readings: [...batch.readings, ...assignIds(store, readings)],
+      updatedAt: getNextUpdatedAt(store, batch),
+    };
+    return { batches: upsertRecord(batches, updatedBatch), addedCount: readings.length };
+  });
 }

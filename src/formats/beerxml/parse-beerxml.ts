@@ -34,7 +34,7 @@ function isMeasured(
     {
       id: 'gravitySource',
       prompt: 'Did you measure these gravities?',
-      detail: `“${record.name}” has ${figures}, and the file doesn’t say where that came from.`,
+      detail: `“${record.name}” has ${figures}, which could be an estimate. Your answer applies to every recipe like it.`,
       options: [
         { value: 'estimated', label: 'Estimates: add as planned' },
         { value: 'measured', label: 'Measured: add as brewed' },
