@@ -18,7 +18,9 @@ export const backupStatusSchema = type({
   backupOn: 'boolean',
   lastBackup: completedBackupSchema.or('null'),
   /** The latest failure since `lastBackup`. `reason` is written for the brewer. */
-  failure: type({ failedAt: timestampSchema, reason: 'string' }).or('null'),
+  failure: type({ failedAt: timestampSchema, reason: 'string', wasDestinationReady: 'boolean' }).or(
+    'null',
+  ),
 });
 
 export type CompletedBackup = typeof completedBackupSchema.infer;
@@ -39,7 +41,12 @@ export function isBackupDue(
   currentSeriesId: string,
   now: Date,
 ): boolean {
-  if (failure) return !isWithinInterval(failure.failedAt, RETRY_INTERVAL_MS, now);
+  if (failure) {
+    // Querying the destination again is cheap; exporting the log again is not.
+    return (
+      !failure.wasDestinationReady || !isWithinInterval(failure.failedAt, RETRY_INTERVAL_MS, now)
+    );
+  }
   if (lastBackup?.seriesId !== currentSeriesId) return true;
   return !isWithinInterval(lastBackup.createdAt, BACKUP_INTERVAL_MS, now);
 }

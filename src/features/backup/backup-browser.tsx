@@ -1,10 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { type ComponentProps, type ReactNode, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
 
-import { Button } from '@/components/button';
-import { ScreenFooter, useContentInsets } from '@/components/screen';
+import { useContentInsets } from '@/components/screen';
 import { Section } from '@/components/section';
 import { useBackupTime } from '@/components/use-backup-time';
 import type { BackupFile } from '@/domain/backup-files';
@@ -12,6 +9,7 @@ import type { BackupFile } from '@/domain/backup-files';
 import { BackupRow } from './backup-row';
 import { BackupSummary } from './backup-summary';
 import { OtherSources } from './other-sources';
+import { RestoreFooter } from './restore-footer';
 import { useBackupDownload } from './use-backup-download';
 import type { ReadyListing } from './use-backup-listing';
 
@@ -44,20 +42,6 @@ export function BackupBrowser({
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
-  function openImport(): void {
-    if (download.kind !== 'ready') return;
-    router.navigate({ pathname: '/import', params: { fileName: download.file.name } });
-  }
-
-  function getMainAction(): ComponentProps<typeof Button> {
-    if (download.kind === 'failed') return { label: 'Try again', onPress: retry };
-    if (download.kind === 'damaged' && previousBackup) {
-      return { label: 'Use the one before', onPress: () => selectBackup(previousBackup) };
-    }
-    const isDisabled = download.kind !== 'ready';
-    return { label: 'Restore this backup', onPress: openImport, isDisabled };
-  }
-
   return (
     <>
       <FlashList
@@ -88,11 +72,11 @@ export function BackupBrowser({
         )}
         ListFooterComponent={<OtherSources onChangeDirectory={onChangeDirectory} />}
       />
-      <ScreenFooter>
-        <Button {...getMainAction()} style={styles.button} />
-      </ScreenFooter>
+      <RestoreFooter
+        download={download}
+        onRetry={retry}
+        onSelectPrevious={previousBackup && (() => selectBackup(previousBackup))}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { MetricStrip } from '@/components/metric-strip';
@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { useBackupTime } from '@/components/use-backup-time';
 import type { BackupFile } from '@/domain/backup-files';
 import { spacing } from '@/theme/theme';
+import { useTheme } from '@/theme/use-theme';
 
 import type { BackupDownload } from './use-backup-download';
 
@@ -18,13 +19,18 @@ interface BackupSummaryProps {
   download: BackupDownload;
 }
 
-function DownloadProgress({ label, percent }: { label: string; percent: number }): ReactNode {
+/** `percent` is omitted while the progress is unknown. */
+function DownloadProgress({ label, percent }: { label: string; percent?: number }): ReactNode {
+  const { colors } = useTheme();
   return (
     <Card style={styles.progress}>
-      <Text variant="secondary" color="textMuted">
-        {label}…
-      </Text>
-      <ProgressBar label={label} fraction={percent / 100} />
+      <View style={styles.progressLabel}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+        <Text variant="secondary" color="textMuted" style={styles.progressText}>
+          {label}…
+        </Text>
+      </View>
+      {percent === undefined ? null : <ProgressBar label={label} fraction={percent / 100} />}
     </Card>
   );
 }
@@ -32,7 +38,7 @@ function DownloadProgress({ label, percent }: { label: string; percent: number }
 function BackupContents({ isLatest, download }: Omit<BackupSummaryProps, 'backup'>): ReactNode {
   switch (download.kind) {
     case 'downloading':
-      return <DownloadProgress label="Fetching the backup" percent={0} />;
+      return <DownloadProgress label="Fetching the backup" />;
     case 'validating':
       return <DownloadProgress label="Checking the backup" percent={download.percent} />;
     case 'damaged':
@@ -81,5 +87,7 @@ export function BackupSummary({ backup, isLatest, download }: BackupSummaryProps
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingVertical: spacing.sm },
   // As tall as the `MetricStrip` that replaces it, so that the list does not move.
-  progress: { minHeight: 68, justifyContent: 'center', gap: spacing.sm },
+  progress: { minHeight: 68, justifyContent: 'center', gap: spacing.xs },
+  progressLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  progressText: { flex: 1 },
 });

@@ -16,7 +16,7 @@ export function OtherSources({ onChangeDirectory }: OtherSourcesProps): ReactNod
     <>
       <Button variant="link" label="Restore from a file" onPress={() => router.push('/import')} />
       {onChangeDirectory && backupStorage.chooseDestination ? (
-        <Button variant="link" label="Look in another folder" onPress={onChangeDirectory} />
+        <Button variant="link" label="Change backup folder" onPress={onChangeDirectory} />
       ) : null}
     </>
   );

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Archive from 'lucide-react-native/icons/archive';
 import Beer from 'lucide-react-native/icons/beer';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileCode from 'lucide-react-native/icons/file-code';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
@@ -43,6 +45,14 @@ export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): Reac
           {SOURCES.map((source) => (
             <Row key={source.title} {...source} />
           ))}
+        </RowCard>
+        <RowCard>
+          <Row
+            icon={CloudDownload}
+            title="Restore a cloud backup"
+            subtitle="If backup was on for your old phone"
+            onPress={() => router.navigate('/restore')}
+          />
         </RowCard>
       </ScreenScrollView>
       <ScreenFooter>

@@ -310,6 +310,17 @@ describe('a failure', () => {
     expect(listBackupDays(phone)).toEqual([11]);
   });
 
+  test('of an unavailable destination is retried without waiting', async () => {
+    const phone = await openBackupPhone({ batches: [pale] });
+    jest
+      .spyOn(phone.services.backupStorage, 'getDestination')
+      .mockResolvedValueOnce({ kind: 'unavailable', reason: 'Signed out.' });
+    await runAutomaticBackupAfter(phone, 0);
+    await runAutomaticBackupAfter(phone, 0);
+    expect(phone.services.toasts.titles).toEqual(['Backup failed']);
+    expect(countBackups(phone)).toBe(1);
+  });
+
   test('is cleared by a successful retry', async () => {
     const phone = await openFailingPhone();
     phone.services.backupStorage.behavior = 'succeed';

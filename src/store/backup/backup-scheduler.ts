@@ -79,7 +79,11 @@ async function reportFailure(store: Store, trigger: BackupTrigger, error: unknow
     failure !== null && toCalendarDate(new Date(failure.failedAt)) === toCalendarDate(now);
   if (trigger === 'manual' || !hasFailedToday) toasts.showError('Backup failed');
   await recordBackupOutcome(store, {
-    failure: { failedAt: now.toISOString(), reason: getUserMessage(error, FAILURE_REASON) },
+    failure: {
+      failedAt: now.toISOString(),
+      reason: getUserMessage(error, FAILURE_REASON),
+      wasDestinationReady: getBackupState(store).destination?.kind === 'ready',
+    },
   });
 }
 

@@ -36,7 +36,7 @@ function DestinationCaption(): ReactNode {
   if (destination?.kind !== 'ready') return null;
   return (
     <Text variant="caption" color="textMuted" style={styles.caption}>
-      {`Saved to ${destination.name} once a day, when you open the app and your log has changed. The three latest daily backups are kept.`}
+      {`Backups are saved to ${destination.name} once a day, when you open the app and your log has changed. The latest three are kept.`}
     </Text>
   );
 }
@@ -53,7 +53,8 @@ export function BackupSection(): ReactNode {
   useEffect(() => void loadBackupStatus(store).catch(console.warn), [store]);
 
   function describeStatus(): string {
-    if (!lastBackup) return isOn ? 'Your log isn’t backed up yet' : 'Daily, with your photos';
+    if (!lastBackup)
+      return isOn ? 'Your log isn’t backed up yet' : 'Off · Saves your log and photos daily';
     const time = formatBackupTime(lastBackup.createdAt);
     return isOn ? `${time} · ${describeContents(lastBackup)}` : `Off · Last backup: ${time}`;
   }
