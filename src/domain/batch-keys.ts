@@ -5,6 +5,11 @@ import { foldText } from './text';
 
 const NUMBER_KEY_WIDTH = 12;
 
+/** The brew date as the number YYYYMMDD. */
+export const getDateSortKey = memoizeByIdentity(({ brewDate }: Batch): number | null =>
+  brewDate === null ? null : Number(brewDate.replaceAll('-', '')),
+);
+
 /** Folded text with zero-padded numbers, so that 'Batch 2' sorts before 'Batch 10'. */
 export const getNameSortKey = memoizeByIdentity((batch: Batch): string =>
   foldText(batch.name).replace(/\d+/g, (digits) => digits.padStart(NUMBER_KEY_WIDTH, '0')),
@@ -29,3 +34,10 @@ export const getSearchText = memoizeByIdentity((batch: Batch): string => {
   }
   return foldText(parts.join('\n'));
 });
+
+/** Fills the caches above, so that the first search or sort does not have to. */
+export function precomputeKeys(batch: Batch): void {
+  getDateSortKey(batch);
+  getNameSortKey(batch);
+  getSearchText(batch);
+}

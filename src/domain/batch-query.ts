@@ -1,6 +1,6 @@
 import type { Batch, Status } from './batch';
 import { getBatchFigures } from './batch-figures';
-import { getNameSortKey, getSearchText } from './batch-keys';
+import { getDateSortKey, getNameSortKey, getSearchText } from './batch-keys';
 import type { CalendarDate } from './calendar-date';
 import type { Settings, SortDirection, SortField } from './settings';
 import { getEffectiveStatus } from './status';
@@ -21,15 +21,6 @@ export const EMPTY_CRITERIA: BatchCriteria = {
   statuses: [],
 };
 
-type SortKey = string | number;
-
-const SORT_KEY_GETTERS: Record<SortField, (batch: Batch) => SortKey | null> = {
-  date: (batch) => batch.brewDate,
-  abv: (batch) => getBatchFigures(batch).abv,
-  rating: (batch) => getBatchFigures(batch).rating,
-  name: getNameSortKey,
-};
-
 /** Keeps the batches that contain every word of `query`, ignoring case and accents. */
 export function searchBatches(batches: readonly Batch[], query: string): readonly Batch[] {
   if (query.trim() === '') return batches;
@@ -37,32 +28,54 @@ export function searchBatches(batches: readonly Batch[], query: string): readonl
   return batches.filter((batch) => matchesQuery(getSearchText(batch)));
 }
 
-function compareNewestFirst(first: Batch, second: Batch): number {
-  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? 1 : -1;
-  return first.id < second.id ? -1 : 1;
+/** Greater than any key that `getSortKeys` returns. */
+const MISSING_KEY = 1e9;
+
+function rankNames(batches: readonly Batch[]): number[] {
+  const names = batches.map(getNameSortKey);
+  const ranks = new Map<string, number>();
+  for (const name of [...new Set(names)].sort()) ranks.set(name, ranks.size);
+  return names.map((name) => ranks.get(name) ?? 0);
 }
 
-/** Missing values sort last in both directions. Ties are ordered newest first. */
+/** Returns a non-negative integer for each batch that has a value for `sortField`. */
+function getSortKeys(batches: readonly Batch[], sortField: SortField): (number | null)[] {
+  if (sortField === 'date') return batches.map(getDateSortKey);
+  if (sortField === 'name') return rankNames(batches);
+  return batches.map((batch) => {
+    const value = getBatchFigures(batch)[sortField];
+    return value === null ? null : Math.round(value * 1e6);
+  });
+}
+
+/**
+ * Missing values sort last in both directions. Ties are in reverse input order, which is newest
+ * first for the store's batches.
+ *
+ * Each key is packed with its batch's position into one number, so that the engine sorts natively
+ * instead of calling an interpreted comparator for every comparison.
+ */
 export function sortBatches(
   batches: readonly Batch[],
   sortField: SortField,
   sortDirection: SortDirection,
 ): Batch[] {
-  const getSortKey = SORT_KEY_GETTERS[sortField];
-  const entries: { key: SortKey; batch: Batch }[] = [];
-  const batchesWithoutKey: Batch[] = [];
-  for (const batch of batches) {
-    const key = getSortKey(batch);
-    if (key === null) batchesWithoutKey.push(batch);
-    else entries.push({ key, batch });
-  }
-
   const sign = sortDirection === 'ascending' ? 1 : -1;
-  entries.sort((first, second) => {
-    if (first.key === second.key) return compareNewestFirst(first.batch, second.batch);
-    return first.key < second.key ? -sign : sign;
-  });
-  return entries.map((entry) => entry.batch).concat(batchesWithoutKey.sort(compareNewestFirst));
+  const count = batches.length;
+  const reversedBatches = [...batches].reverse();
+  const keys = getSortKeys(reversedBatches, sortField);
+  const packedKeys = new Float64Array(count);
+  for (let index = 0; index < count; index++) {
+    const key = keys[index] ?? null;
+    packedKeys[index] = (MISSING_KEY + (key === null ? MISSING_KEY : key * sign)) * count + index;
+  }
+  packedKeys.sort();
+
+  const sortedBatches = new Array<Batch>(count);
+  for (let index = 0; index < count; index++) {
+    sortedBatches[index] = reversedBatches[(packedKeys[index] as number) % count] as Batch;
+  }
+  return sortedBatches;
 }
 
 /** Preserves the order of `batches`. */

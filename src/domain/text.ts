@@ -1,4 +1,5 @@
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+/** Skips the Latin-1 symbols, such as the ° in most recipes, which have nothing to fold. */
+const NON_ASCII_LETTERS_PATTERN = /[\u00c0-\uffff]+/g;
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 /** Characters that Unicode normalization does not reduce to ASCII. */
 const ASCII_EQUIVALENTS: Record<string, string> = {
@@ -14,14 +15,16 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
 };
 const ASCII_EQUIVALENTS_PATTERN = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join('')}]`, 'g');
 
-/** Removes case and accents, for search and sorting. */
-export function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
-  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
-  return lowerCaseText
+function removeAccents(text: string): string {
+  return text
     .normalize('NFD')
     .replace(COMBINING_MARKS_PATTERN, '')
     .replace(ASCII_EQUIVALENTS_PATTERN, (character) => ASCII_EQUIVALENTS[character] ?? character);
+}
+
+/** Removes case and accents, for search and sorting. */
+export function foldText(text: string): string {
+  return text.toLowerCase().replace(NON_ASCII_LETTERS_PATTERN, removeAccents);
 }
 
 /** Returns a predicate that tests whether folded text contains every word of `query`. */

@@ -1,6 +1,6 @@
 import type { Log } from '@/storage/generation';
 
-import { getDefaultSettings, type LoadStatus, publishLog, type Store } from './store';
+import { getDefaultSettings, type LoadStatus, publishWholeLog, type Store } from './store';
 
 async function createEmptyLog(store: Store): Promise<Log> {
   const log = { batches: [], settings: getDefaultSettings(store), unreadableRecords: [] };
@@ -11,7 +11,7 @@ async function createEmptyLog(store: Store): Promise<Log> {
 async function openLog(store: Store): Promise<LoadStatus> {
   const result = await store.repository.open(getDefaultSettings(store));
   if (result.kind === 'opened') {
-    publishLog(store, result.log);
+    publishWholeLog(store, result.log);
     return 'ready';
   }
   if (result.kind !== 'empty') return result.kind;
@@ -19,7 +19,7 @@ async function openLog(store: Store): Promise<LoadStatus> {
   // Both platforms reset a damaged database silently; surviving photos show that a log existed.
   const photoFileNames = await store.services.fileStorage.listFileNames('photos');
   if (photoFileNames.length > 0) return 'rootUnreadable';
-  publishLog(store, await createEmptyLog(store));
+  publishWholeLog(store, await createEmptyLog(store));
   return 'ready';
 }
 

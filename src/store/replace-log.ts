@@ -4,7 +4,7 @@ import type { Log } from '@/storage/generation';
 
 import { assertBatchCountAllowed } from './batch-actions';
 import { deleteFiles, runCleanup, scheduleGenerationCleanup } from './cleanup';
-import { getDefaultSettings, publishLog, type Store } from './store';
+import { getDefaultSettings, publishWholeLog, type Store } from './store';
 
 /**
  * Replaces the whole log, all or nothing, with the result of `buildLog` for the latest log. With
@@ -21,7 +21,7 @@ export function replaceLog(
     assertBatchCountAllowed(log.batches.length);
     try {
       await store.repository.replaceLog(log, options);
-      publishLog(store, log);
+      publishWholeLog(store, log);
     } finally {
       scheduleGenerationCleanup(store);
     }
@@ -32,7 +32,10 @@ export function replaceLog(
 export function undoImport(store: Store): Promise<void> {
   return store.enqueueWrite(async () => {
     const undoneNames = store.state.batches.flatMap(getPhotoFileNames);
-    publishLog(store, await store.repository.restorePreviousGeneration(getDefaultSettings(store)));
+    publishWholeLog(
+      store,
+      await store.repository.restorePreviousGeneration(getDefaultSettings(store)),
+    );
     scheduleGenerationCleanup(store);
 
     const { batches, unreadableRecords } = store.state;

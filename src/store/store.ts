@@ -4,6 +4,7 @@ import { proxy, ref } from 'valtio/vanilla';
 import { type CalendarDate, toCalendarDate } from '@/domain/calendar-date';
 import { memoizeByIdentity } from '@/domain/memoize';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
+import { compareStrings } from '@/domain/text';
 import type { Services } from '@/services/services';
 import type { Locale } from '@/services/system';
 import type { Log } from '@/storage/generation';
@@ -57,6 +58,14 @@ export function publishLog({ state, repository }: Store, changes: Partial<Log>):
   if (changes.settings) state.settings = ref(changes.settings);
   if (changes.unreadableRecords) state.unreadableRecords = ref(changes.unreadableRecords);
   state.canUndoImport = repository.hasPreviousGeneration();
+}
+
+/** Publishes a log that was read or replaced as a whole, with its batches oldest first. */
+export function publishWholeLog(store: Store, log: Log): void {
+  const batches = [...log.batches].sort((first, second) =>
+    compareStrings(first.createdAt, second.createdAt),
+  );
+  publishLog(store, { ...log, batches });
 }
 
 /** Returns an accessor for one feature's state, which `create` builds once per store. */

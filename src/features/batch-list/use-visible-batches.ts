@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 
 import type { Batch } from '@/domain/batch';
-import { getSearchText } from '@/domain/batch-keys';
+import { precomputeKeys } from '@/domain/batch-keys';
 import { type BatchCriteria, filterBatches, sortBatches } from '@/domain/batch-query';
 import { useBatches, useStoreState, useToday } from '@/store/hooks';
 
@@ -9,12 +9,12 @@ const INDEXING_START_DELAY_MS = 500;
 const INDEXING_INTERVAL_MS = 20;
 const BATCHES_PER_INDEXING_STEP = 150;
 
-/** Fills the search text cache in short steps, so that the first keystroke does not have to. */
-function useSearchIndexing(batches: readonly Batch[]): void {
+/** Precomputes search and sort keys in short steps, once the list is on screen. */
+function useBackgroundIndexing(batches: readonly Batch[]): void {
   useEffect(() => {
     function indexFrom(startIndex: number): void {
       const endIndex = startIndex + BATCHES_PER_INDEXING_STEP;
-      for (const batch of batches.slice(startIndex, endIndex)) getSearchText(batch);
+      for (const batch of batches.slice(startIndex, endIndex)) precomputeKeys(batch);
       if (endIndex < batches.length) {
         timer = setTimeout(() => indexFrom(endIndex), INDEXING_INTERVAL_MS);
       }
@@ -31,7 +31,7 @@ export function useVisibleBatches(criteria: BatchCriteria): readonly Batch[] {
   const sortField = useStoreState((state) => state.settings.sortField);
   const sortDirection = useStoreState((state) => state.settings.sortDirection);
   const deferredCriteria = useDeferredValue(criteria);
-  useSearchIndexing(batches);
+  useBackgroundIndexing(batches);
 
   const sortedBatches = useMemo(
     () => sortBatches(batches, sortField, sortDirection),
