@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { Touchable } from './touchable';
 
-export const CHECK_CIRCLE_SIZE = 26;
+const CHECK_CIRCLE_SIZE = 26;
 
 interface CheckCircleProps {
   label: string;

@@ -1,4 +1,6 @@
-import type { Batch, BatchDraft } from './batch';
+import type { Batch, BatchDraft, SizeUnit } from './batch';
+
+export const DEFAULT_BATCH_SIZES: Record<SizeUnit, number> = { L: 20, gal: 5 };
 
 /** Returns a draft in which every field absent from `fields` is empty or has its default. */
 export function createBatchDraft(fields: Partial<BatchDraft> & { name: string }): BatchDraft {
@@ -6,7 +8,7 @@ export function createBatchDraft(fields: Partial<BatchDraft> & { name: string })
     style: '',
     method: 'allgrain',
     status: 'planned',
-    batchSize: 20,
+    batchSize: DEFAULT_BATCH_SIZES.L,
     sizeUnit: 'L',
     og: null,
     fg: null,

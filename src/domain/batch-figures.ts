@@ -50,3 +50,9 @@ export function calculateFigures(batch: FigureInputs): BatchFigures {
 
 /** The source of these figures for every screen, share text and export. */
 export const getBatchFigures = memoizeByIdentity<Batch, BatchFigures>(calculateFigures);
+
+/** Null while FG is unknown, even where a reading gives a provisional attenuation. */
+export function getFinalAttenuation(batch: Batch): number | null {
+  const { attenuation, isGravityProvisional } = getBatchFigures(batch);
+  return isGravityProvisional ? null : attenuation;
+}

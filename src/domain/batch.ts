@@ -10,7 +10,7 @@ import {
 
 // These schemas are the only definition of valid data: forms, storage and import all use them.
 
-export const METHODS = ['extract', 'partial', 'allgrain'] as const;
+const METHODS = ['extract', 'partial', 'allgrain'] as const;
 export const STATUSES = [
   'planned',
   'brewing',
@@ -30,7 +30,7 @@ export const MILESTONE_KINDS = [
 ] as const;
 
 export const idSchema = type('0 < string <= 200');
-export const nameSchema = type('string > 0').atMostLength(MAX_NAME_LENGTH);
+const nameSchema = type('string > 0').atMostLength(MAX_NAME_LENGTH);
 export const textSchema = type('string').atMostLength(MAX_TEXT_LENGTH);
 export const calendarDateSchema = type('string').narrow(
   (text, context) => isCalendarDate(text) || context.mustBe('a YYYY-MM-DD date'),

@@ -1,4 +1,4 @@
-import type { Batch, TastingNote } from './batch';
+import type { Batch } from './batch';
 import { sortBatches } from './batch-query';
 import { compareStrings, getNameKey } from './text';
 
@@ -62,9 +62,4 @@ export function groupCandidates(
     if (!selectedBatches.includes(batch)) groups[getRelation(batch, selectedBatches)].push(batch);
   }
   return RELATIONS.map((relation) => ({ relation, batches: groups[relation] }));
-}
-
-/** Of several notes on the latest date, returns the last one added. */
-export function getLatestTastingNote({ tastingNotes }: Batch): TastingNote | undefined {
-  return [...tastingNotes].sort((first, second) => compareStrings(first.date, second.date)).at(-1);
 }

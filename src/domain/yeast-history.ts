@@ -1,5 +1,5 @@
 import type { Batch } from './batch';
-import { getBatchFigures } from './batch-figures';
+import { getFinalAttenuation } from './batch-figures';
 import { groupByYeast } from './batch-groups';
 import { calculateMean } from './decimal';
 import { getNameKey } from './text';
@@ -12,10 +12,9 @@ export interface YeastHistory {
 /** The brewer's mean attenuation with `yeast`, over the batches that have an OG and an FG. */
 export function getYeastHistory(batches: readonly Batch[], yeast: string): YeastHistory | null {
   const group = groupByYeast(batches).find(({ name }) => getNameKey(name) === getNameKey(yeast));
-  const attenuations = (group?.batches ?? []).flatMap((batch) => {
-    const { attenuation, isGravityProvisional } = getBatchFigures(batch);
-    return attenuation === null || isGravityProvisional ? [] : [attenuation];
-  });
+  const attenuations = (group?.batches ?? [])
+    .map(getFinalAttenuation)
+    .filter((attenuation) => attenuation !== null);
   const meanAttenuation = calculateMean(attenuations);
   return meanAttenuation === null ? null : { meanAttenuation, batchCount: attenuations.length };
 }

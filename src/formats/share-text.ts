@@ -1,7 +1,7 @@
 import type { Batch, CompetitionEntry, TastingNote } from '@/domain/batch';
 import { getBatchFigures } from '@/domain/batch-figures';
 import type { CalendarDate } from '@/domain/calendar-date';
-import { getLatestTastingNote } from '@/domain/comparison';
+import { getLatestTastingNote } from '@/domain/tasting-notes';
 import { formatStyleCategory } from '@/domain/competition-entries';
 import { formatDecimal } from '@/domain/decimal';
 import type { DateFormatter } from '@/domain/format-dates';

@@ -24,6 +24,12 @@ export function createBatchRecord({ services }: Store, draft: BatchDraft): Batch
   return { ...draft, id: services.system.createId(), createdAt: timestamp, updatedAt: timestamp };
 }
 
+/** Later than the batch's own, so that an edit wins a merge even after the clock was set back. */
+export function getNextUpdatedAt({ services }: Store, { updatedAt }: Batch): string {
+  const updatedAtMs = Math.max(services.system.getNow().getTime(), Date.parse(updatedAt) + 1);
+  return new Date(updatedAtMs).toISOString();
+}
+
 async function commitEdit(
   store: Store,
   write: () => Promise<void>,
@@ -69,12 +75,7 @@ export function updateBatch(
     const updatedBatch = update(currentBatch);
     if (updatedBatch === currentBatch) return currentBatch;
 
-    // Strictly increasing, so that an edit wins a merge even after the clock was set back.
-    const updatedAtMs = Math.max(
-      store.services.system.getNow().getTime(),
-      Date.parse(currentBatch.updatedAt) + 1,
-    );
-    const batch = { ...updatedBatch, updatedAt: new Date(updatedAtMs).toISOString() };
+    const batch = { ...updatedBatch, updatedAt: getNextUpdatedAt(store, currentBatch) };
     await writeBatch(store, batch);
 
     const retainedNames = getPhotoFileNames(batch);

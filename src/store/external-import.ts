@@ -12,7 +12,7 @@ import { selectReadings } from '@/formats/readings/select-readings';
 import type { AppFile } from '@/services/file-storage';
 import type { Log } from '@/storage/generation';
 
-import { createBatchRecord } from './batch-actions';
+import { createBatchRecord, getNextUpdatedAt } from './batch-actions';
 import { replaceLog } from './replace-log';
 import type { Store } from './store';
 import { openByteSource } from './transfer/read-export';
@@ -49,13 +49,6 @@ function assignIds<Item extends { id: string }>(
   items: readonly Item[],
 ): Item[] {
   return items.map((item) => ({ ...item, id: services.system.createId() }));
-}
-
-/** Later than the batch's own, so that the import wins a merge after the clock was set back. */
-function getNextUpdatedAt({ services }: Store, { updatedAt }: Batch): string {
-  return new Date(
-    Math.max(services.system.getNow().getTime(), Date.parse(updatedAt) + 1),
-  ).toISOString();
 }
 
 /** Applies `addRecords` to the latest batches, all or nothing and undoably. */

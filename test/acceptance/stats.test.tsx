@@ -3,14 +3,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { buildBatch, buildReading, buildTastingNote } from '../support/builders';
 import { flushUpdates, renderApp } from '../support/render-app';
 
-// Jest cannot run the adapter's import(), so this loads the same real SvgChart synchronously.
-jest.mock('@/platform/chart-surface', () => ({
-  async loadChartSurface() {
-    const svgChart = jest.requireActual('@wuba/react-native-echarts/svgChart');
-    return { renderer: svgChart.SVGRenderer, Surface: svgChart.default };
-  },
-}));
-
 const EMPTY_MESSAGE = 'Log more batches to see statistics';
 const tastingNotes = [buildTastingNote({ rating: 4.5 })];
 const batches = [

@@ -1,5 +1,5 @@
 import type { Batch } from '../batch';
-import { getBatchFigures } from '../batch-figures';
+import { getBatchFigures, getFinalAttenuation } from '../batch-figures';
 import { type BatchGroup, groupByStyle, groupByYeast } from '../batch-groups';
 import { calculateMean, roundToDecimals } from '../decimal';
 
@@ -42,11 +42,6 @@ function calculateDisplayedMean(
 
 function getRating(batch: Batch): number | null {
   return getBatchFigures(batch).rating;
-}
-
-function getFinalAttenuation(batch: Batch): number | null {
-  const { attenuation, isGravityProvisional } = getBatchFigures(batch);
-  return isGravityProvisional ? null : attenuation;
 }
 
 /** Best first, then by sample count. Each batch counts once, however many notes it has. */

@@ -14,7 +14,7 @@ import { formatDuration } from '@/domain/format-dates';
 import { formatRating } from '@/domain/format-figures';
 import { TASTING_ASPECT_LABELS, TASTING_ASPECTS } from '@/domain/labels';
 import { getDayNumber } from '@/domain/status';
-import { compareStrings } from '@/domain/text';
+import { sortTastingNotes } from '@/domain/tasting-notes';
 import { useDateFormatter } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
 
@@ -55,9 +55,7 @@ function NoteCard({ batch, note }: { batch: Batch; note: TastingNote }): ReactNo
 
 export function TastingNotesSection({ batch }: { batch: Batch }): ReactNode {
   const [visibleCount, setVisibleCount] = useState(NOTES_PER_PAGE);
-  const notes = [...batch.tastingNotes]
-    .reverse()
-    .sort((first, second) => compareStrings(second.date, first.date));
+  const notes = sortTastingNotes(batch);
   return (
     <Section
       title="Tasting notes"

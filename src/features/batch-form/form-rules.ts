@@ -1,5 +1,5 @@
 import type { Batch, BatchDraft, Milestone, Status } from '@/domain/batch';
-import { createBatchDraft } from '@/domain/batch-draft';
+import { createBatchDraft, DEFAULT_BATCH_SIZES } from '@/domain/batch-draft';
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '@/domain/calendar-date';
 import { addSuggestedBottling, DAYS_TO_BOTTLE } from '@/domain/milestones';
 import type { UnitSystem } from '@/domain/settings';
@@ -7,7 +7,6 @@ import { getSizeUnit } from '@/domain/units';
 
 import type { BatchFields, BatchFormValues } from './batch-form-values';
 
-const DEFAULT_SIZES = { L: 20, gal: 5 };
 const DAYS_UNTIL_PRESUMED_COMPLETE = 60;
 
 interface NewDraftOptions {
@@ -31,7 +30,7 @@ export function createNewDraft(options: NewDraftOptions): BatchDraft {
   return createBatchDraft({
     name: '',
     method: latestBatch?.method ?? 'extract',
-    batchSize: DEFAULT_SIZES[sizeUnit],
+    batchSize: DEFAULT_BATCH_SIZES[sizeUnit],
     sizeUnit,
     brewDate,
     status: plannedDate === null ? 'brewing' : 'planned',

@@ -6,7 +6,7 @@ import { RatingStars } from '@/components/rating-stars';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import type { Batch, TastingNote } from '@/domain/batch';
-import { getLatestTastingNote } from '@/domain/comparison';
+import { getLatestTastingNote } from '@/domain/tasting-notes';
 import { formatRating } from '@/domain/format-figures';
 import { TASTING_ASPECT_LABELS, TASTING_ASPECTS } from '@/domain/labels';
 import { useDateFormatter } from '@/store/hooks';

@@ -1,5 +1,5 @@
 import { batchSchema, type TastingNote } from '@/domain/batch';
-import { createBatchDraft } from '@/domain/batch-draft';
+import { createBatchDraft, DEFAULT_BATCH_SIZES } from '@/domain/batch-draft';
 import type { CalendarDate } from '@/domain/calendar-date';
 import { formatCount } from '@/domain/format-figures';
 import { STATUS_LABELS } from '@/domain/labels';
@@ -15,7 +15,6 @@ import { resolveTimeline, type Timeline } from './resolve-timeline';
 import type { RejectedValue, SourceBatch } from './source-batch';
 import { validateFigures } from './validate-figures';
 
-const DEFAULT_BATCH_SIZES = { L: 20, gal: 5 };
 const PLACEHOLDER_TIMESTAMP = new Date(0).toISOString();
 
 /** Returns distinct valid tags, and appends the others to `rejectedValues`. */
