@@ -44,5 +44,6 @@ export function createPhotoPicker({ camera }: QueryOptions): PhotoPicker {
     },
     pickFromLibrary: choosePhotos,
     takePendingUris: async () => [],
+    deletePickedFiles: async (uris) => uris.forEach((uri) => URL.revokeObjectURL(uri)),
   };
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FilePicker } from '@/services/file-storage';
 
@@ -25,6 +26,8 @@ export const filePicker: FilePicker = {
       return { displayName };
     } finally {
       stagingDirectory.delete();
+      // iOS returns a copy in the system's temporary directory. Android returns the original.
+      if (Platform.OS === 'ios') pickedFile.delete();
     }
   },
 };

@@ -1,11 +1,23 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
+import type { AppFile } from '@/services/file-storage';
 import type { ImageEncoder } from '@/services/photos';
 
 import { prepareDestination } from './file-storage';
 
 const JPEG_QUALITY = 0.8;
+
+/** The library writes to a cache directory of its own, which no cleanup empties. */
+async function moveOutput(outputUri: string, destination: AppFile): Promise<void> {
+  const output = new File(outputUri);
+  try {
+    await output.move(prepareDestination(destination));
+  } catch (error) {
+    if (output.exists) output.delete();
+    throw error;
+  }
+}
 
 export const imageEncoder: ImageEncoder = {
   async encodeJpeg(sourceUri, destination, maxEdgePixels) {
@@ -21,7 +33,7 @@ export const imageEncoder: ImageEncoder = {
         format: SaveFormat.JPEG,
         compress: JPEG_QUALITY,
       });
-      await new File(uri).move(prepareDestination(destination));
+      await moveOutput(uri, destination);
       return { width, height };
     } finally {
       // Each holds a native bitmap until it is released.

@@ -1,3 +1,4 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -9,6 +10,7 @@ import {
 import type { PhotoPicker, PhotoPickResult } from '@/services/photos';
 
 import { getErrorCode } from './error-code';
+import { prepareDestination } from './file-storage';
 
 // Quality 1 avoids a lossy pass before `ImageEncoder` re-encodes the photo.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -22,8 +24,41 @@ const RESULTS_BY_ERROR_CODE = new Map<unknown, PhotoPickResult>([
   ['ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT', { kind: 'cameraUnavailable' }],
 ]);
 
-function toPickResult(assets: readonly { uri: string }[] | undefined | null): PhotoPickResult {
-  return assets ? { kind: 'picked', uris: assets.map(({ uri }) => uri) } : { kind: 'canceled' };
+type Assets = readonly { uri: string }[];
+
+/** For a file of unknown type, Android returns the original's `content:` URI instead of a copy. */
+function isCopy(uri: string): boolean {
+  return uri.startsWith('file:');
+}
+
+/**
+ * Moves the copies to the temporary directory, which each launch and Clear all data empty, and
+ * returns their new URIs. Then deletes the library's own directory, which can still hold copies
+ * beyond the selection limit and the camera's file from before Android destroyed the activity.
+ */
+async function moveToTemporaryDirectory(assets: Assets): Promise<string[]> {
+  const uris: string[] = [];
+  try {
+    for (const { uri } of assets) {
+      if (isCopy(uri)) {
+        const file = new File(uri);
+        const destination = prepareDestination({ directory: 'temporary', name: file.name });
+        await file.move(destination);
+        uris.push(destination.uri);
+      } else {
+        uris.push(uri);
+      }
+    }
+  } finally {
+    const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
+    if (pickerDirectory.exists) pickerDirectory.delete();
+  }
+  return uris;
+}
+
+async function toPickResult(assets: Assets | undefined | null): Promise<PhotoPickResult> {
+  if (!assets) return { kind: 'canceled' };
+  return { kind: 'picked', uris: await moveToTemporaryDirectory(assets) };
 }
 
 export const photoPicker: PhotoPicker = {
@@ -31,7 +66,7 @@ export const photoPicker: PhotoPicker = {
     const { granted: isGranted } = await requestCameraPermissionsAsync();
     if (!isGranted) return { kind: 'permissionDenied' };
     try {
-      return toPickResult((await launchCameraAsync(PICKER_OPTIONS)).assets);
+      return await toPickResult((await launchCameraAsync(PICKER_OPTIONS)).assets);
     } catch (error) {
       const result = RESULTS_BY_ERROR_CODE.get(getErrorCode(error));
       if (!result) throw error;
@@ -57,6 +92,13 @@ export const photoPicker: PhotoPicker = {
     const result = await getPendingResultAsync();
     if (!result) return [];
     if ('code' in result) throw new Error(`Pending photo failed: ${result.code} ${result.message}`);
-    return result.assets?.map(({ uri }) => uri) ?? [];
+    return result.assets ? moveToTemporaryDirectory(result.assets) : [];
+  },
+
+  async deletePickedFiles(uris) {
+    for (const uri of uris.filter(isCopy)) {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    }
   },
 };

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -75,6 +75,63 @@ describe('photoPicker', () => {
   });
 });
 
+describe('picked files', () => {
+  const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
+
+  async function writePickerFile(name) {
+    pickerDirectory.create({ idempotent: true });
+    const file = new File(pickerDirectory, name);
+    await file.write('AQID', { encoding: 'base64' });
+    return file.uri;
+  }
+
+  async function pickUris(uris, maxCount = 20) {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(buildResult(...uris));
+    return (await photoPicker.pickFromLibrary(maxCount)).uris;
+  }
+
+  afterEach(() => {
+    for (const entry of Paths.cache.list()) entry.delete();
+  });
+
+  test('move to the temporary directory', async () => {
+    const file = { directory: 'temporary', name: 'a.heic' };
+    expect(await pickUris([await writePickerFile('a.heic')])).toEqual([fileStorage.getUri(file)]);
+    expect(await fileStorage.readBase64(file)).toBe('AQID');
+  });
+
+  test('beyond maxCount are deleted', async () => {
+    const excessUri = await writePickerFile('b.jpg');
+    await pickUris([await writePickerFile('a.jpg'), excessUri], 1);
+    expect(new File(excessUri).exists).toBe(false);
+  });
+
+  test('are deleted by deletePickedFiles', async () => {
+    await photoPicker.deletePickedFiles(await pickUris([await writePickerFile('a.jpg')]));
+    expect(await fileStorage.listFileNames('temporary')).toEqual([]);
+  });
+
+  test('keep a content URI, which refers to the original', async () => {
+    expect(await pickUris(['content://media/1'])).toEqual(['content://media/1']);
+  });
+
+  test('stay until the pending result arrives', async () => {
+    const cameraUri = await writePickerFile('camera.jpg');
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+    await photoPicker.takePendingUris();
+    expect(new File(cameraUri).exists).toBe(true);
+  });
+
+  test('from the camera are deleted once the pending result has its own copy', async () => {
+    const cameraUri = await writePickerFile('camera.jpg');
+    ImagePicker.getPendingResultAsync.mockResolvedValue(
+      buildResult(await writePickerFile('a.jpg')),
+    );
+    await photoPicker.takePendingUris();
+    expect(new File(cameraUri).exists).toBe(false);
+  });
+});
+
 describe('imageEncoder', () => {
   const destination = { directory: 'photos', name: 'photo.jpg' };
   let image;
@@ -107,6 +164,12 @@ describe('imageEncoder', () => {
   test('returns the encoded size', async () => {
     const size = await imageEncoder.encodeJpeg('a.heic', destination, 2048);
     expect(size).toEqual({ width: 1536, height: 2048 });
+  });
+
+  test('deletes its output when the move fails', async () => {
+    jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('No space'));
+    await expect(imageEncoder.encodeJpeg('a.heic', destination, 2048)).rejects.toThrow('No space');
+    expect(new File(Paths.cache, 'output.jpg').exists).toBe(false);
   });
 
   test('releases the context when decoding fails', async () => {

@@ -6,12 +6,15 @@ export type PhotoPickResult =
   | { kind: 'permissionDenied' }
   | { kind: 'cameraUnavailable' };
 
+/** A picked URI refers to a copy of the photo that still has its metadata, including its location. */
 export interface PhotoPicker {
   takePhoto(): Promise<PhotoPickResult>;
   /** Returns at most `maxCount` URIs; `maxCount` must be positive. */
   pickFromLibrary(maxCount: number): Promise<PhotoPickResult>;
   /** Returns, once, the URIs picked while Android had destroyed the activity. */
   takePendingUris(): Promise<string[]>;
+  /** Deletes the copies at `uris`, never the originals. */
+  deletePickedFiles(uris: readonly string[]): Promise<void>;
 }
 
 export interface ImageSize {

@@ -136,6 +136,21 @@ describe('pickPhotos', () => {
     expect(services.system.openSettingsCount).toBe(1);
   });
 
+  test('deletes the picked files', async () => {
+    const { store, services, batch } = await openBatchWithPhotos();
+    services.photoPicker.nextResult = { kind: 'picked', uris: ['first', 'corrupt'] };
+    await pickPhotos(store, batch, 'library');
+    expect(services.photoPicker.deletedUris).toEqual(['first', 'corrupt']);
+  });
+
+  test('deletes the picked files when saving fails', async () => {
+    const { store, services, batch } = await openBatchWithPhotos();
+    await deleteBatch(store, batch.id);
+    services.photoPicker.nextResult = { kind: 'picked', uris: ['first', 'second'] };
+    await expect(pickPhotos(store, batch, 'library')).rejects.toThrow('no longer exists');
+    expect(services.photoPicker.deletedUris).toEqual(['first', 'second']);
+  });
+
   test('explains that there is no camera', async () => {
     const { store, services, batch } = await openBatchWithPhotos();
     services.photoPicker.nextResult = { kind: 'cameraUnavailable' };
@@ -160,6 +175,13 @@ describe('deliverPendingPhotos', () => {
     services.photoPicker.pendingUris = ['captured'];
     await deliverPendingPhotos(store);
     expect(await readStoredPhotos()).toHaveLength(1);
+  });
+
+  test('deletes the picked file', async () => {
+    const { store, services } = await restartDuringCapture();
+    services.photoPicker.pendingUris = ['captured'];
+    await deliverPendingPhotos(store);
+    expect(services.photoPicker.deletedUris).toEqual(['captured']);
   });
 
   test('keeps the target for a result that arrives after the first check', async () => {

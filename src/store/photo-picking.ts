@@ -6,6 +6,7 @@ import { MAX_PHOTOS_PER_BATCH } from '@/domain/limits';
 import { UserError } from '@/domain/user-error';
 import { defineDeviceRecord } from '@/storage/device-records';
 
+import { runCleanup } from './cleanup';
 import { addPhotos, type AddPhotosResult, getRemainingPhotoCount } from './photo-actions';
 import type { Store } from './store';
 
@@ -56,6 +57,13 @@ async function reportResult({ services }: Store, result: AddPhotosResult): Promi
   );
 }
 
+async function addPickedPhotos(store: Store, batchId: string, uris: string[]): Promise<void> {
+  const result = await addPhotos(store, batchId, uris).finally(() =>
+    runCleanup(() => store.services.photoPicker.deletePickedFiles(uris)),
+  );
+  await reportResult(store, result);
+}
+
 /** Opens the camera or the library, adds the result to `batch` and reports the outcome. */
 export async function pickPhotos(store: Store, batch: Batch, source: PhotoSource): Promise<void> {
   const { dialogs, keyValueStorage, photoPicker } = store.services;
@@ -68,7 +76,7 @@ export async function pickPhotos(store: Store, batch: Batch, source: PhotoSource
     : photoPicker.pickFromLibrary(maxCount));
   switch (result.kind) {
     case 'picked':
-      return reportResult(store, await addPhotos(store, batch.id, result.uris));
+      return addPickedPhotos(store, batch.id, result.uris);
     case 'permissionDenied':
       return offerSettings(store, source);
     case 'cameraUnavailable':
@@ -86,5 +94,5 @@ export async function deliverPendingPhotos(store: Store): Promise<void> {
   if (!target) return;
   const sourceUris = await photoPicker.takePendingUris();
   if (sourceUris.length === 0) return;
-  await reportResult(store, await addPhotos(store, target.batchId, sourceUris));
+  await addPickedPhotos(store, target.batchId, sourceUris);
 }

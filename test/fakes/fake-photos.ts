@@ -7,15 +7,20 @@ import type { MemoryFileStorage } from './memory-file-storage';
 export interface FakePhotoPicker extends PhotoPicker {
   nextResult: PhotoPickResult;
   pendingUris: string[];
+  deletedUris: string[];
 }
 
 export function createFakePhotoPicker(): FakePhotoPicker {
   const picker: FakePhotoPicker = {
     nextResult: { kind: 'canceled' },
     pendingUris: [],
+    deletedUris: [],
     takePhoto: async () => picker.nextResult,
     pickFromLibrary: async () => picker.nextResult,
     takePendingUris: async () => picker.pendingUris.splice(0),
+    async deletePickedFiles(uris) {
+      picker.deletedUris.push(...uris);
+    },
   };
   return picker;
 }
