@@ -14,7 +14,26 @@ export interface DirectoryBackupStorage extends BackupStorage {
   getDirectoryPath(): string;
 }
 
-/** Writes backups to a real temporary directory. */
+/** Jest defines it. The benchmarks also import this module, but write no backups through it. */
+declare const afterAll: ((cleanUp: () => void) => void) | undefined;
+
+const directoryPaths: string[] = [];
+
+function createTemporaryDirectory(): string {
+  const directoryPath = fs.mkdtempSync(path.join(os.tmpdir(), 'homebrew-backup-'));
+  directoryPaths.push(directoryPath);
+  return directoryPath;
+}
+
+function removeTemporaryDirectories(): void {
+  for (const directoryPath of directoryPaths) {
+    fs.rmSync(directoryPath, { recursive: true, force: true });
+  }
+}
+
+if (typeof afterAll === 'function') afterAll(removeTemporaryDirectories);
+
+/** Writes backups to a real temporary directory, which is removed after the test file. */
 export function createDirectoryBackupStorage(
   fileStorage: MemoryFileStorage,
 ): DirectoryBackupStorage {
@@ -33,8 +52,7 @@ export function createDirectoryBackupStorage(
     behavior: 'succeed',
     delayMs: 5000,
     destination: { kind: 'ready', name: 'Test directory', isOnDevice: false },
-    getDirectoryPath: () =>
-      (directoryPath ??= fs.mkdtempSync(path.join(os.tmpdir(), 'homebrew-backup-'))),
+    getDirectoryPath: () => (directoryPath ??= createTemporaryDirectory()),
     getDestination: async () => storage.destination,
     writeBackup: async (source, backupName) =>
       fs.writeFileSync(await resolvePath(backupName), fileStorage.readFile(source), { flag: 'wx' }),
