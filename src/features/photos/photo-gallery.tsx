@@ -39,6 +39,7 @@ interface PhotoGalleryProps {
   /** `Gallery` tracks items by index, so change this component's `key` when their order changes. */
   photos: Photo[];
   index: number;
+  /** Memoize it: on a phone, `Gallery` calls each new function, which would re-render endlessly. */
   onIndexChange: (index: number) => void;
   onTap: () => void;
 }
@@ -57,10 +58,13 @@ export function PhotoGallery({
     if (index !== displayedIndex.current) galleryRef.current?.setIndex(index);
   }, [index]);
 
-  function reportIndex(nextIndex: number): void {
-    displayedIndex.current = nextIndex;
-    onIndexChange(nextIndex);
-  }
+  const reportIndex = useCallback(
+    (nextIndex: number) => {
+      displayedIndex.current = nextIndex;
+      onIndexChange(nextIndex);
+    },
+    [onIndexChange],
+  );
 
   // Runs on the UI thread for every frame of the pull, and of the return animation after it.
   const isClosing = useSharedValue(false);

@@ -3,6 +3,17 @@ import { buildBatch } from '@test/support/builders';
 import { flushUpdates, renderApp } from '@test/support/render-app';
 import { buildStoredPhoto } from '@test/support/transfer';
 
+const mockIndexListeners = new Set();
+
+jest.mock('react-native-zoom-toolkit', () => {
+  const { Gallery, ...otherExports } = jest.requireActual('react-native-zoom-toolkit');
+  function RecordingGallery(props) {
+    mockIndexListeners.add(props.onIndexChange);
+    return <Gallery {...props} />;
+  }
+  return { ...otherExports, Gallery: RecordingGallery };
+});
+
 function renderBatch(photoCount, getUrl = (batchId) => `/batches/${batchId}`) {
   const photos = Array.from({ length: photoCount }, (_, index) => buildStoredPhoto(`p${index}`));
   const batch = buildBatch({ photos });
@@ -61,6 +72,13 @@ test('the viewer stays on a photo that becomes the cover', async () => {
   await app.press('button', 'Make cover');
   expect(await readStoredPhotoIds(app)).toEqual(['p2', 'p0', 'p1']);
   expect(screen.getByRole('heading', { name: '1 of 3' })).toBeVisible();
+});
+
+test('the viewer passes the same onIndexChange after a selection', async () => {
+  mockIndexListeners.clear();
+  const app = await renderViewer(3, 'p0');
+  await app.press('radio', 'Photo 2');
+  expect(mockIndexListeners.size).toBe(1);
 });
 
 test('deleting a photo displays the next one', async () => {

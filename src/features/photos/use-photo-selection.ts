@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Photo } from '@/domain/batch';
 
@@ -20,13 +20,14 @@ export function usePhotoSelection(
     index: Math.max(0, findIndex(initialPhotoId)),
   });
 
+  const selectIndex = useCallback(
+    (nextIndex: number) => setSelection({ photoId: photos[nextIndex]?.id, index: nextIndex }),
+    [photos],
+  );
+
   const foundIndex = findIndex(selection.photoId);
   const index = foundIndex === -1 ? Math.min(selection.index, photos.length - 1) : foundIndex;
   const photo = photos[index];
   if (!photo) throw new RangeError('photos must not be empty');
-  return {
-    photo,
-    index,
-    selectIndex: (nextIndex) => setSelection({ photoId: photos[nextIndex]?.id, index: nextIndex }),
-  };
+  return { photo, index, selectIndex };
 }
