@@ -6,8 +6,9 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Unlike `push`, `navigate` does not open the same batch again after a double tap. */
 export function openBatch(batchId: string): void {
-  router.push({ pathname: '/batches/[id]', params: { id: batchId } });
+  router.navigate({ pathname: '/batches/[id]', params: { id: batchId } });
 }
 
 /** Opens the route `app/sheets/<name>`. */

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,11 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** Before iOS 26, a modal screen makes the area behind the status bar black in both themes. */
+function hasBlackModalBackdrop(): boolean {
+  return Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < 26;
+}
+
 /** The root of every screen: background and top safe area. */
 export function Screen({ isModal = false, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -18,6 +24,7 @@ export function Screen({ isModal = false, children }: ScreenProps): ReactNode {
   return (
     // Not collapsable: a form sheet resizes any scroll view that becomes its direct child.
     <View collapsable={false} style={[useStyles().screen, { paddingTop }]}>
+      {isModal && hasBlackModalBackdrop() ? <StatusBar style="light" /> : null}
       {children}
     </View>
   );

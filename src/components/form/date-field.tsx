@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { type CalendarDate, toCalendarDate, toLocalInstant } from '@/domain/calendar-date';
 import { useDateFormatter, useToday } from '@/store/hooks';
@@ -46,7 +47,8 @@ export function DateInput({
         isInvalid={errorMessage !== undefined}
         onPress={() => {
           // An inline picker reports only changes, so the day that it opens on must be the value.
-          if (value === null) onChange(today);
+          // Android's dialog reports its day on OK, and Cancel must leave the field empty.
+          if (value === null && Platform.OS !== 'android') onChange(today);
           setIsOpen(!isOpen);
         }}
         onClear={

@@ -61,6 +61,8 @@ export function NumberField<Values extends FieldValues, Parsed>({
     <TextField
       keyboardType={isSigned ? SIGNED_KEYBOARD : 'decimal-pad'}
       autoCorrect={false}
+      // The iOS decimal pad has no key that closes it. This adds a button above it.
+      inputAccessoryViewButtonLabel="Done"
       {...fieldProps}
     />
   );

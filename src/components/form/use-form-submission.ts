@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { getUserMessage } from '@/domain/user-error';
 import { useServices } from '@/services/services-context';
@@ -32,6 +33,13 @@ interface Submission {
   failure: { title: string; message: string } | null;
 }
 
+/** TalkBack reads a displayed error through `aria-live`, which iOS ignores. */
+function announceError(message: unknown): void {
+  if (Platform.OS === 'ios' && typeof message === 'string') {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }
+}
+
 /** Saves at most once. A failure keeps the form open with its text. */
 export function useFormSubmission<Values extends FieldValues, Parsed, Result>({
   form,
@@ -60,6 +68,7 @@ export function useFormSubmission<Values extends FieldValues, Parsed, Result>({
     } catch (error) {
       isCommitting.current = false;
       haptics.play('error');
+      announceError(failureTitle);
       setFailure({ title: failureTitle, message: getUserMessage(error, SAVE_FAILED_MESSAGE) });
       return;
     }
@@ -81,6 +90,7 @@ export function useFormSubmission<Values extends FieldValues, Parsed, Result>({
         ),
       (errors) => {
         haptics.play('error');
+        announceError(Object.values(errors)[0]?.message);
         onInvalid?.(Object.keys(errors));
       },
     )();

@@ -25,8 +25,6 @@ export function TabNavigator(): ReactNode {
     <Tabs
       screenOptions={{
         headerShown: false,
-        // A hidden tab would otherwise recompute its calendar or charts after every edit.
-        freezeOnBlur: true,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
