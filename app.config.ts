@@ -42,7 +42,10 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The generated list of routes would otherwise open from a link in release builds.
+    ['expo-router', { sitemap: false }],
+    // The text is English, and mirroring would reverse the buttons over the stars and the charts.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
