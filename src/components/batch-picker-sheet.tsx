@@ -1,19 +1,17 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { getBatchFigures } from '@/domain/batch-figures';
 import { searchBatches, sortBatches } from '@/domain/batch-query';
 import { formatAbv } from '@/domain/format-figures';
-import { useDateFormatter } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
 
-import { BatchThumbnail } from './batch-thumbnail';
+import { BatchRow } from './batch-row';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { SheetList } from './sheet-list';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -24,24 +22,11 @@ interface BatchListProps {
 }
 
 function BatchOption({ batch, onPress }: { batch: Batch; onPress: () => void }): ReactNode {
-  const { formatDate } = useDateFormatter();
   const { abv, isAbvProvisional } = getBatchFigures(batch);
-  const detail = [batch.style, batch.brewDate && formatDate(batch.brewDate, 'shortWithYear')]
-    .filter(Boolean)
-    .join(' · ');
   return (
-    <Touchable onPress={onPress} style={styles.option}>
-      <BatchThumbnail batch={batch} size={48} />
-      <View style={styles.text}>
-        <Text variant="cardTitle" numberOfLines={1}>
-          {batch.name}
-        </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={1}>
-          {detail}
-        </Text>
-      </View>
+    <BatchRow batch={batch} onPress={onPress}>
       {abv === null ? null : <Text variant="cardTitle">{formatAbv(abv, isAbvProvisional)}</Text>}
-    </Touchable>
+    </BatchRow>
   );
 }
 
@@ -86,8 +71,4 @@ export function BatchPickerSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
-  text: { flex: 1 },
-  empty: { padding: spacing.xl },
-});
+const styles = StyleSheet.create({ empty: { padding: spacing.xl } });

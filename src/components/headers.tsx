@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/theme';
@@ -27,31 +27,44 @@ interface TopBarProps {
   trailing?: ReactNode;
 }
 
-/** The bar of a pushed screen or a sheet. */
+const MIN_ACTIONS_WIDTH = 56;
+
+/** The bar of a pushed screen or a sheet. The title is centred on the screen where it fits. */
 export function TopBar({
   title,
   leading = <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />,
   trailing,
 }: TopBarProps): ReactNode {
+  const [leadingWidth, setLeadingWidth] = useState(MIN_ACTIONS_WIDTH);
+  const [trailingWidth, setTrailingWidth] = useState(MIN_ACTIONS_WIDTH);
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
-        <View style={styles.actions}>{leading}</View>
+      <View
+        style={styles.actions}
+        onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}
+      >
+        {leading}
       </View>
-      {title ? (
-        <Text
-          variant="title"
-          role="heading"
-          isCentered
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      ) : null}
-      <View style={styles.side}>
-        <View style={[styles.actions, styles.trailingActions]}>{trailing}</View>
+      <View style={[styles.middle, leadingWidth > trailingWidth && styles.reversed]}>
+        {/* Pads the narrower side, using only the space that the title leaves. */}
+        <View style={[styles.spacer, { maxWidth: Math.abs(leadingWidth - trailingWidth) }]} />
+        {title ? (
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View
+        style={[styles.actions, styles.trailingActions]}
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+      >
+        {trailing}
       </View>
     </View>
   );
@@ -68,9 +81,15 @@ const styles = StyleSheet.create({
   },
   tabBar: { flexWrap: 'wrap' },
   largeTitle: { flexGrow: 1 },
-  // Sides never shrink, so a long title is truncated instead of covering an action.
-  side: { flexGrow: 1 },
+  actions: {
+    minWidth: MIN_ACTIONS_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   trailingActions: { justifyContent: 'flex-end' },
-  actions: { minWidth: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  middle: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  reversed: { flexDirection: 'row-reverse' },
+  spacer: { flexGrow: 1 },
   title: { flexShrink: 1 },
 });

@@ -36,18 +36,22 @@ export function Row({
     <>
       {Icon ? <Icon size={20} color={isDestructive ? colors.danger : colors.textMuted} /> : null}
       <View style={styles.text}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
+        <View style={styles.titleLine}>
+          <Text color={isDestructive ? 'danger' : 'text'} style={styles.wrappingText}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="secondary" color="textMuted" style={styles.wrappingText}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="secondary" color="textMuted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {children}
     </>
   );
@@ -73,5 +77,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // The value moves below the title when both do not fit on one line.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  wrappingText: { flexShrink: 1 },
 });

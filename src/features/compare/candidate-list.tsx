@@ -1,6 +1,8 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BatchRow } from '@/components/batch-row';
 import { useContentInsets } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { SheetList } from '@/components/sheet-list';
@@ -10,8 +12,7 @@ import { searchBatches } from '@/domain/batch-query';
 import { groupCandidates, type Relation } from '@/domain/comparison';
 import { useBatches } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
-
-import { CandidateRow } from './candidate-row';
+import { useTheme } from '@/theme/use-theme';
 
 const RELATION_TITLES: Record<Relation, string> = {
   original: 'The original',
@@ -33,6 +34,7 @@ export function CandidateList({
   onSelect,
   header,
 }: CandidateListProps): ReactNode {
+  const { colors } = useTheme();
   const allBatches = useBatches();
   const { paddingBottom } = useContentInsets();
   const [query, setQuery] = useState('');
@@ -56,7 +58,9 @@ export function CandidateList({
             {RELATION_TITLES[item]}
           </Text>
         ) : (
-          <CandidateRow batch={item} onPress={() => onSelect(item)} />
+          <BatchRow batch={item} actionLabel="Add" onPress={() => onSelect(item)}>
+            <Plus size={21} color={colors.accent} />
+          </BatchRow>
         )
       }
       ListHeaderComponent={

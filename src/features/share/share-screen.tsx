@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BatchRoute } from '@/components/batch-route';
 import { Card } from '@/components/card';
@@ -16,7 +15,6 @@ import type { Batch } from '@/domain/batch';
 import { sortCompetitionEntries } from '@/domain/competition-entries';
 import { formatBatchSummary, formatContestEntry } from '@/formats/share-text';
 import { useDateFormatter, useSettings } from '@/store/hooks';
-import { MIN_TOUCH_SIZE } from '@/theme/theme';
 
 import { EntrySelector } from './entry-selector';
 import { PhotoSelector } from './photo-selector';
@@ -51,11 +49,7 @@ function ShareForm({
 
   return (
     <Screen isModal>
-      <TopBar
-        title="Share"
-        leading={<IconButton icon={X} label="Close" onPress={goBack} />}
-        trailing={<View style={styles.titleSpacer} />}
-      />
+      <TopBar title="Share" leading={<IconButton icon={X} label="Close" onPress={goBack} />} />
       <ScreenScrollView>
         <SegmentedControl
           label="Format"
@@ -94,6 +88,3 @@ export function ShareScreen(): ReactNode {
     </BatchRoute>
   );
 }
-
-// As wide as the Close button, which centres the title.
-const styles = StyleSheet.create({ titleSpacer: { width: MIN_TOUCH_SIZE } });

@@ -1,22 +1,34 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BatchThumbnail } from '@/components/batch-thumbnail';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import type { Batch } from '@/domain/batch';
 import { useDateFormatter } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
-import { useTheme } from '@/theme/use-theme';
 
-export function CandidateRow({ batch, onPress }: { batch: Batch; onPress: () => void }): ReactNode {
-  const { colors } = useTheme();
+import { BatchThumbnail } from './batch-thumbnail';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface BatchRowProps {
+  batch: Batch;
+  /** A verb that a screen reader says before the batch's name. */
+  actionLabel?: string;
+  onPress: () => void;
+  /** Displayed at the end of the row. */
+  children?: ReactNode;
+}
+
+/** A batch in a list to choose from. The date comes first, because duplicates share the rest. */
+export function BatchRow({ batch, actionLabel, onPress, children }: BatchRowProps): ReactNode {
   const { formatDate } = useDateFormatter();
   const date = batch.brewDate ? formatDate(batch.brewDate, 'shortWithYear') : 'No brew date';
   const detail = batch.style ? `${date} · ${batch.style}` : date;
   return (
-    <Touchable aria-label={`Add ${batch.name}, ${detail}`} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={actionLabel && `${actionLabel} ${batch.name}, ${detail}`}
+      onPress={onPress}
+      style={styles.row}
+    >
       <BatchThumbnail batch={batch} size={48} />
       <View style={styles.text}>
         <Text variant="cardTitle" numberOfLines={2}>
@@ -26,7 +38,7 @@ export function CandidateRow({ batch, onPress }: { batch: Batch; onPress: () => 
           {detail}
         </Text>
       </View>
-      <Plus size={21} color={colors.accent} />
+      {children}
     </Touchable>
   );
 }
