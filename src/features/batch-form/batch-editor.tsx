@@ -15,6 +15,7 @@ import { BatchFormContext } from './batch-form-context';
 import { type BatchFields, createFormValues } from './batch-form-values';
 import { FormFooter, FullLayout, GuidedLayout, GuidedSwitch } from './form-layouts';
 import { applyBatchFields } from './form-rules';
+import { mergeSchedule } from './merge-schedule';
 import { parseBatchForm, type ParseContext } from './parse-batch-form';
 import { findFirstStepIndex } from './steps';
 
@@ -34,6 +35,8 @@ export function BatchEditor({
   const store = useStore();
   const updateSettings = useUpdateSettings();
   const sourceBatch = useBatch(initialDraft.sourceBatchId);
+  // `storedBatch` follows the store; this is the version that the form's values came from.
+  const [openedBatch] = useState(storedBatch);
   const [isGuided, setIsGuided] = useState(isInitiallyGuided);
   const [stepIndex, setStepIndex] = useState(0);
   const [parseContext] = useState((): ParseContext => {
@@ -56,16 +59,25 @@ export function BatchEditor({
 
   async function saveBatch(fields: BatchFields): Promise<Batch> {
     const { today } = store.state;
-    if (!storedBatch) return createBatch(store, applyBatchFields(initialDraft, fields, today));
+    if (!openedBatch) return createBatch(store, applyBatchFields(initialDraft, fields, today));
     const milestones = await offerMilestoneShift(
       store,
-      storedBatch,
+      openedBatch,
       fields.brewDate,
       fields.milestones,
     );
-    return updateBatch(store, storedBatch.id, (current) =>
-      applyBatchFields(current, { ...fields, milestones }, today),
-    );
+    return updateBatch(store, openedBatch.id, (current) => {
+      const schedule = mergeSchedule(openedBatch, { ...fields, milestones }, current);
+      return applyBatchFields(current, { ...fields, ...schedule }, today);
+    });
+  }
+
+  function showErrors(fieldNames: string[]): void {
+    setStepIndex(Math.max(0, findFirstStepIndex(fieldNames)));
+    // Status is not a text input, so focus cannot scroll its error into view.
+    if (!isGuided && fieldNames.includes('status')) {
+      store.services.toasts.showError('Check the brew date and status');
+    }
   }
 
   function showSavedBatch({ id }: Batch): void {
@@ -87,7 +99,7 @@ export function BatchEditor({
         save={saveBatch}
         savedMessage="Batch saved"
         onSaved={showSavedBatch}
-        onInvalid={(fieldNames) => setStepIndex(Math.max(0, findFirstStepIndex(fieldNames)))}
+        onInvalid={showErrors}
         headerAction={<GuidedSwitch isOn={isGuided} onChange={changeGuided} />}
         renderFooter={(submit) => <FormFooter {...stepProps} onSave={submit} />}
         pageKey={isGuided ? `step-${stepIndex}` : 'full'}

@@ -33,6 +33,8 @@ export interface BatchFormValues {
 /** The part of a batch that the form edits. */
 export type BatchFields = Pick<BatchDraft, keyof BatchFormValues & keyof BatchDraft>;
 
+export type Schedule = Pick<BatchFormValues, 'brewDate' | 'status' | 'milestones'>;
+
 export type BatchForm = ParsedForm<BatchFormValues, BatchFields>;
 
 export type FormUnits = Pick<Settings, 'gravityUnit' | 'colorUnit'>;

@@ -125,6 +125,35 @@ test('saving in guided mode returns to the first step with an error', async () =
   expect(screen.getByText('Give your batch a name')).toBeVisible();
 });
 
+test('the first guided step can save a name alone', async () => {
+  const app = await renderNewForm({ settings: { isGuidedFormOn: true } });
+  await app.fill('Name', 'First Kit');
+  await app.press('button', 'Save');
+  expect(await app.readStoredBatches()).toMatchObject([{ name: 'First Kit' }]);
+});
+
+test('a status that contradicts the brew date is reported on save', async () => {
+  const app = await renderEditForm();
+  const showError = jest.spyOn(app.services.toasts, 'showError');
+  await app.pickDate('Brew date', '2027-02-01');
+  await app.press('button', 'Save');
+  expect(showError).toHaveBeenCalledWith('Check the brew date and status');
+});
+
+test('saving keeps a milestone that was ticked while the form was open', async () => {
+  const milestone = buildMilestone({ kind: 'dryhop' });
+  const app = await renderEditForm({ milestones: [milestone] });
+  await app.fill('Name', 'Renamed');
+  const response = { action: 'markDone', batchId: 'edited', milestoneId: milestone.id };
+  await act(() => app.services.notifications.emitResponse(response));
+  await flushUpdates();
+  await act(() => router.back());
+  await app.press('button', 'Save');
+  expect(await app.readStoredBatches()).toMatchObject([
+    { name: 'Renamed', milestones: [{ done: true }] },
+  ]);
+});
+
 test('a custom style is saved', async () => {
   const app = await renderEditForm();
   await app.press('button', /^Style,/);

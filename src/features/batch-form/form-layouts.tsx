@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -29,7 +29,15 @@ export function FullLayout(): ReactNode {
 }
 
 export function GuidedLayout({ stepIndex, onStepChange }: StepProps): ReactNode {
+  const { form } = useBatchForm();
   const step = STEPS[stepIndex];
+
+  // A save from another step cannot focus this step's invalid field, which is not mounted yet.
+  useEffect(() => {
+    const invalidName = step?.fieldNames.find((name) => form.getFieldState(name).invalid);
+    if (invalidName) form.setFocus(invalidName);
+  }, [form, step]);
+
   if (!step) return null;
   return (
     <>
@@ -62,12 +70,15 @@ export function FormFooter({
 
   return (
     <>
+      {isGuided && stepIndex === 0 ? (
+        <Button variant="secondary" label="Save" onPress={onSave} style={styles.secondary} />
+      ) : null}
       {isGuided && stepIndex > 0 ? (
         <Button
           variant="secondary"
           label="Back"
           onPress={() => onStepChange(stepIndex - 1)}
-          style={styles.back}
+          style={styles.secondary}
         />
       ) : null}
       <Button
@@ -96,6 +107,6 @@ export function GuidedSwitch(props: {
 const styles = StyleSheet.create({
   sectionTitle: { marginTop: spacing.md, marginBottom: -spacing.xs },
   introduction: { gap: spacing.xs },
-  back: { minWidth: 104 },
+  secondary: { minWidth: 104 },
   main: { flex: 1 },
 });

@@ -66,3 +66,25 @@ test('a batch logged as complete has its past milestones done on their due dates
     { done: true, doneDate: '2025-06-15' },
   ]);
 });
+
+test('the undone Bottle suggestion of a stored complete batch follows the brew date', () => {
+  const batch = { ...createDraft(), status: 'complete' };
+  const context = { ...NEW_BATCH, storedBrewDate: TODAY };
+  expect(changeBrewDate(batch, '2025-06-01', context).milestones).toMatchObject([
+    { kind: 'bottle', dueDate: '2025-06-15' },
+  ]);
+});
+
+test('a done Bottle milestone does not follow the brew date', () => {
+  const milestones = [buildMilestone({ dueDate: '2026-06-15', done: true })];
+  const batch = { status: 'complete', brewDate: '2026-06-01', milestones };
+  const context = { ...NEW_BATCH, storedBrewDate: '2026-06-01' };
+  expect(changeBrewDate(batch, '2026-05-30', context).milestones).toEqual(milestones);
+});
+
+test('a complete batch that gets an earlier brew date has no overdue milestones', () => {
+  const batch = { ...createDraft(), status: 'complete' };
+  const milestones = [buildMilestone({ kind: 'ready', dueDate: '2025-06-29' })];
+  const fields = { status: 'complete', brewDate: '2025-06-01', milestones };
+  expect(applyBatchFields(batch, fields, TODAY).milestones).toMatchObject([{ done: true }]);
+});

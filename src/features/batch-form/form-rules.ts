@@ -5,7 +5,7 @@ import { addSuggestedBottling, DAYS_TO_BOTTLE } from '@/domain/milestones';
 import type { UnitSystem } from '@/domain/settings';
 import { getSizeUnit } from '@/domain/units';
 
-import type { BatchFields, BatchFormValues } from './batch-form-values';
+import type { BatchFields, Schedule } from './batch-form-values';
 
 const DAYS_UNTIL_PRESUMED_COMPLETE = 60;
 
@@ -46,8 +46,6 @@ function suggestStatus(brewDate: CalendarDate | null, today: CalendarDate): Stat
     : 'complete';
 }
 
-type Schedule = Pick<BatchFormValues, 'brewDate' | 'status' | 'milestones'>;
-
 interface ScheduleContext {
   /** The brew date of the stored batch; undefined for a new batch. */
   storedBrewDate: CalendarDate | null | undefined;
@@ -67,13 +65,17 @@ export function changeBrewDate(
   const status =
     isStatusSuggested || isPostponed ? suggestStatus(brewDate, today) : schedule.status;
 
-  const canSuggestBottling = isNew || (storedBrewDate === null && schedule.status === 'planned');
+  const suggestedDate = schedule.brewDate && addCalendarDays(schedule.brewDate, DAYS_TO_BOTTLE);
+  const isSuggestion = ({ kind, dueDate, done }: Milestone): boolean =>
+    kind === 'bottle' && dueDate === suggestedDate && !done;
+  const isUndatedPlan = storedBrewDate === null && schedule.status === 'planned';
+  // A complete batch's undone Bottle is not pending, so `offerMilestoneShift` does not move it.
+  const hasUndoneSuggestion =
+    schedule.status === 'complete' && schedule.milestones.some(isSuggestion);
+  const canSuggestBottling = isNew || isUndatedPlan || hasUndoneSuggestion;
   if (!canSuggestBottling) return { ...schedule, brewDate, status };
 
-  const suggestedDate = schedule.brewDate && addCalendarDays(schedule.brewDate, DAYS_TO_BOTTLE);
-  const chosenMilestones = schedule.milestones.filter(
-    ({ kind, dueDate }) => !(kind === 'bottle' && dueDate === suggestedDate),
-  );
+  const chosenMilestones = schedule.milestones.filter((milestone) => !isSuggestion(milestone));
   const wasSuggestionRemoved =
     schedule.brewDate !== null && chosenMilestones.length === schedule.milestones.length;
   const milestones =
@@ -97,9 +99,10 @@ export function applyBatchFields<Target extends BatchDraft>(
   fields: BatchFields,
   today: CalendarDate,
 ): Target {
-  const isBecomingComplete = fields.status === 'complete' && target.status !== 'complete';
-  const milestones = isBecomingComplete
-    ? finishPastMilestones(fields.milestones, today)
-    : fields.milestones;
+  const isScheduleChanged = fields.status !== target.status || fields.brewDate !== target.brewDate;
+  const milestones =
+    fields.status === 'complete' && isScheduleChanged
+      ? finishPastMilestones(fields.milestones, today)
+      : fields.milestones;
   return { ...target, ...fields, milestones };
 }

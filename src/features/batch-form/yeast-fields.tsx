@@ -56,7 +56,13 @@ export function YeastFields(): ReactNode {
   return (
     <>
       <View style={styles.yeast}>
-        <TextField control={form.control} name="yeast" label="Yeast" autoCorrect={false} />
+        <TextField
+          control={form.control}
+          name="yeast"
+          label="Yeast"
+          placeholder="Like US-05"
+          autoCorrect={false}
+        />
         <YeastSuggestions />
       </View>
       <NumberField
