@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildBatch, buildMilestone, buildTastingNote } from '@test/support/builders';
+import { buildBatch, buildMilestone, buildReading, buildTastingNote } from '@test/support/builders';
 import { renderApp } from '@test/support/render-app';
 
 async function renderDetail(fields, settings) {
@@ -51,6 +51,45 @@ test('a brew that did not happen can be rescheduled', async () => {
   await app.pickDate('Brew date', '2027-01-17');
   await app.press('button', 'Save');
   expect(screen.getByRole('button', { name: 'Status, Planned' })).toBeVisible();
+});
+
+test('marking an undated plan as brewed suggests bottling 14 days later', async () => {
+  const app = await renderDetail({ status: 'planned', brewDate: null });
+  await app.press('button', 'Mark as brewed');
+  expect((await app.readBatch()).milestones).toMatchObject([
+    { kind: 'bottle', dueDate: '2027-01-25' },
+  ]);
+});
+
+test('the main button of an unrated complete batch opens a tasting note', async () => {
+  const app = await renderDetail({ status: 'complete' });
+  await app.press('button', 'Rate this batch');
+  expect(app.getPathname()).toBe('/sheets/tasting-note');
+});
+
+test('a batch is not offered for rating before it is ready to drink', async () => {
+  const milestones = [buildMilestone({ kind: 'ready', dueDate: '2027-01-12' })];
+  await renderDetail({ status: 'complete', milestones });
+  expect(screen.queryByRole('button', { name: 'Rate this batch' })).toBeNull();
+});
+
+test('a brew-day reading is not offered as the FG', async () => {
+  const readings = [buildReading({ takenAt: '2027-01-02T12:00:00', gravity: 1.048 })];
+  await renderDetail({ status: 'complete', brewDate: '2027-01-02', og: 1.048, fg: null, readings });
+  expect(screen.queryByRole('button', { name: 'Use as final gravity' })).toBeNull();
+});
+
+test('a complete batch without an FG links to the form', async () => {
+  const app = await renderDetail({ status: 'complete', og: 1.05, fg: null });
+  await app.press('button', 'Add final gravity');
+  expect(app.getPathname()).toBe('/batches/shown/edit');
+});
+
+test('a brew-day reading becomes the OG on request', async () => {
+  const readings = [buildReading({ takenAt: '2027-01-02T12:00:00', gravity: 1.048 })];
+  const app = await renderDetail({ brewDate: '2027-01-02', og: null, readings });
+  await app.press('button', 'Use 1.048 as original gravity');
+  expect((await app.readBatch()).og).toBe(1.048);
 });
 
 test('ticking Bottle completes the batch and offers "Ready to drink"', async () => {

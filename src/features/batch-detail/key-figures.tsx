@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/button';
 import { MetricStrip } from '@/components/metric-strip';
 import { Text } from '@/components/text';
 import type { Batch } from '@/domain/batch';
 import { type BatchFigures, getBatchFigures } from '@/domain/batch-figures';
 import { formatAbv, formatPercent } from '@/domain/format-figures';
 import { spacing } from '@/theme/theme';
+
+import { openBatchEditor } from './detail-actions';
 
 function getAbvLabel(batch: Batch, { isAbvProvisional }: BatchFigures): string {
   if (batch.abvManual !== null) return 'ABV (manual)';
@@ -25,9 +28,18 @@ function getExplanation(
   return abv === null ? 'These appear once you have original and final gravity.' : null;
 }
 
+/** Labels a link to the gravity that ABV lacks, once the brewer can have measured it. */
+function getMissingGravityLabel({ og, fg, status }: Batch): string | null {
+  if (status === 'planned' || status === 'dumped') return null;
+  if (og === null) return 'Add original gravity';
+  return fg === null && status === 'complete' ? 'Add final gravity' : null;
+}
+
 export function KeyFigures({ batch }: { batch: Batch }): ReactNode {
   const figures = getBatchFigures(batch);
   const explanation = getExplanation(batch, figures);
+  const isUnmeasured = figures.abv === null && batch.readings.length === 0;
+  const linkLabel = isUnmeasured ? getMissingGravityLabel(batch) : null;
   return (
     <MetricStrip
       metrics={[
@@ -44,8 +56,20 @@ export function KeyFigures({ batch }: { batch: Batch }): ReactNode {
           {explanation}
         </Text>
       ) : null}
+      {linkLabel ? (
+        <Button
+          variant="link"
+          isCompact
+          label={linkLabel}
+          onPress={() => openBatchEditor(batch.id)}
+          style={styles.link}
+        />
+      ) : null}
     </MetricStrip>
   );
 }
 
-const styles = StyleSheet.create({ explanation: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: spacing.lg },
+  link: { marginTop: -spacing.sm, marginBottom: -spacing.sm },
+});

@@ -8,7 +8,7 @@ import { useAction } from '@/components/use-action';
 import type { Batch, Status } from '@/domain/batch';
 import { isPackagingKind } from '@/domain/milestones';
 import { getNextStatus } from '@/domain/status';
-import { useBatch, useStore } from '@/store/hooks';
+import { useBatch, useStore, useToday } from '@/store/hooks';
 import { tickMilestone } from '@/store/milestone-actions';
 
 import { useChangeStatus } from './use-change-status';
@@ -46,11 +46,27 @@ function AdvanceButton({ batch, status }: StatusActionsProps): ReactNode {
   );
 }
 
+/** The main button of a complete batch, from the day it is ready until its first tasting note. */
+function RateButton({ batch }: { batch: Batch }): ReactNode {
+  const today = useToday();
+  const isMaturing = batch.milestones.some(
+    ({ kind, done, dueDate }) => kind === 'ready' && !done && dueDate > today,
+  );
+  if (isMaturing || batch.tastingNotes.length > 0) return null;
+  return (
+    <Button
+      label="Rate this batch"
+      onPress={() => openSheet('tasting-note', { batchId: batch.id })}
+    />
+  );
+}
+
 export function StatusActions({ batch, status }: StatusActionsProps): ReactNode {
   const sourceBatch = useBatch(batch.sourceBatchId);
   return (
     <>
       <AdvanceButton batch={batch} status={status} />
+      {status === 'complete' ? <RateButton batch={batch} /> : null}
       {batch.status === 'planned' ? (
         <Button
           variant="secondary"

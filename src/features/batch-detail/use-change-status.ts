@@ -1,6 +1,7 @@
 import { useAction } from '@/components/use-action';
 import type { Batch, Status } from '@/domain/batch';
-import { setStatus } from '@/domain/status';
+import { addSuggestedBottling } from '@/domain/milestones';
+import { isActiveStatus, setStatus } from '@/domain/status';
 import { updateBatch } from '@/store/batch-actions';
 import { useStore } from '@/store/hooks';
 
@@ -9,7 +10,7 @@ export function useChangeStatus(batch: Batch): (status: Status) => void {
   const runAction = useAction();
 
   async function changeStatus(status: Status): Promise<void> {
-    const { dialogs, haptics } = store.services;
+    const { dialogs, haptics, system } = store.services;
     const { today } = store.state;
     const losesBrewDate = batch.brewDate !== null && !setStatus(batch, status, today).brewDate;
     if (losesBrewDate) {
@@ -20,7 +21,15 @@ export function useChangeStatus(batch: Batch): (status: Status) => void {
       });
       if (!isConfirmed) return;
     }
-    await updateBatch(store, batch.id, (current) => setStatus(current, status, today));
+    await updateBatch(store, batch.id, (current) => {
+      const next = setStatus(current, status, today);
+      const gainsBrewDate = current.brewDate === null && next.brewDate !== null;
+      if (!gainsBrewDate || !isActiveStatus(status)) return next;
+      return {
+        ...next,
+        milestones: addSuggestedBottling(next.milestones, today, system.createId()),
+      };
+    });
     haptics.play('success');
   }
 

@@ -10,8 +10,9 @@ import { useParsedForm } from '@/components/form/use-parsed-form';
 import { Text } from '@/components/text';
 import type { Batch } from '@/domain/batch';
 import { MAX_SCORE } from '@/domain/competition-entries';
-import { removeRecord, upsertRecord } from '@/domain/records';
+import { upsertRecord } from '@/domain/records';
 import { updateBatch } from '@/store/batch-actions';
+import { deleteChildRecord } from '@/store/child-record-actions';
 import { useStore, useToday } from '@/store/hooks';
 
 import { AwardField } from './award-field';
@@ -40,13 +41,6 @@ function CompetitionEntryForm({ batch, entryId }: { batch: Batch; entryId?: stri
     }));
   }
 
-  function deleteEntry(id: string): Promise<Batch> {
-    return updateBatch(store, batch.id, (current) => ({
-      ...current,
-      competitionEntries: removeRecord(current.competitionEntries, id),
-    }));
-  }
-
   return (
     <FormScreen
       title="Competition"
@@ -57,7 +51,7 @@ function CompetitionEntryForm({ batch, entryId }: { batch: Batch; entryId?: stri
         entry && {
           label: 'Delete entry',
           question: 'Delete this competition entry?',
-          perform: () => deleteEntry(entry.id),
+          perform: () => deleteChildRecord(store, batch.id, 'competitionEntries', entry.id),
         }
       }
     >

@@ -11,8 +11,8 @@ import { type FormControl, useParsedForm } from '@/components/form/use-parsed-fo
 import type { Batch } from '@/domain/batch';
 import { MILESTONE_KIND_LABELS, SELECTABLE_MILESTONE_KINDS } from '@/domain/labels';
 import { applyMilestone, createMilestone } from '@/domain/milestones';
-import { removeRecord } from '@/domain/records';
 import { updateBatch } from '@/store/batch-actions';
+import { deleteChildRecord } from '@/store/child-record-actions';
 import { useStore, useToday } from '@/store/hooks';
 
 import {
@@ -56,16 +56,9 @@ function MilestoneForm({ batch, milestoneId }: { batch: Batch; milestoneId?: str
     );
   }
 
-  function deleteMilestone(id: string): Promise<Batch> {
-    return updateBatch(store, batch.id, (current) => ({
-      ...current,
-      milestones: removeRecord(current.milestones, id),
-    }));
-  }
-
   return (
     <FormScreen
-      title="Milestone"
+      title={milestone ? 'Edit milestone' : 'New milestone'}
       form={form}
       save={saveMilestone}
       savedMessage="Milestone saved"
@@ -73,7 +66,7 @@ function MilestoneForm({ batch, milestoneId }: { batch: Batch; milestoneId?: str
         milestone && {
           label: 'Delete milestone',
           question: 'Delete this milestone?',
-          perform: () => deleteMilestone(milestone.id),
+          perform: () => deleteChildRecord(store, batch.id, 'milestones', milestone.id),
         }
       }
     >

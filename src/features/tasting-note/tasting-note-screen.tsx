@@ -8,10 +8,11 @@ import { TextField } from '@/components/form/text-field';
 import { useParsedForm } from '@/components/form/use-parsed-form';
 import type { Batch } from '@/domain/batch';
 import { TASTING_ASPECT_LABELS, TASTING_ASPECTS, type TastingAspect } from '@/domain/labels';
-import { removeRecord, upsertRecord } from '@/domain/records';
 import { updateBatch } from '@/store/batch-actions';
+import { deleteChildRecord } from '@/store/child-record-actions';
 import { useStore, useToday } from '@/store/hooks';
 
+import { applyTastingNote } from './apply-tasting-note';
 import { RatingField } from './rating-field';
 import {
   createTastingNoteValues,
@@ -39,17 +40,7 @@ function TastingNoteForm({ batch, noteId }: { batch: Batch; noteId?: string }): 
 
   function saveNote(fields: TastingNoteFields): Promise<Batch> {
     const id = note?.id ?? store.services.system.createId();
-    return updateBatch(store, batch.id, (current) => ({
-      ...current,
-      tastingNotes: upsertRecord(current.tastingNotes, { id, ...fields }),
-    }));
-  }
-
-  function deleteNote(id: string): Promise<Batch> {
-    return updateBatch(store, batch.id, (current) => ({
-      ...current,
-      tastingNotes: removeRecord(current.tastingNotes, id),
-    }));
+    return updateBatch(store, batch.id, (current) => applyTastingNote(current, { id, ...fields }));
   }
 
   return (
@@ -62,7 +53,7 @@ function TastingNoteForm({ batch, noteId }: { batch: Batch; noteId?: string }): 
         note && {
           label: 'Delete note',
           question: 'Delete this tasting note?',
-          perform: () => deleteNote(note.id),
+          perform: () => deleteChildRecord(store, batch.id, 'tastingNotes', note.id),
         }
       }
     >

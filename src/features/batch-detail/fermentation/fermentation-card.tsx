@@ -2,51 +2,29 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
-import { useAction } from '@/components/use-action';
-import type { Batch, Reading } from '@/domain/batch';
+import type { Batch } from '@/domain/batch';
+import { getBrewDayGravity } from '@/domain/brew-day-gravity';
 import { canOfferFinalGravity } from '@/domain/fermentation';
-import { formatCount } from '@/domain/format-figures';
+import { formatCount, formatGravity } from '@/domain/format-figures';
 import { getCorrectedReadings } from '@/domain/gravity-curve';
 import { isAwaitingPackaging } from '@/domain/readiness';
-import { useStore } from '@/store/hooks';
+import { updateBatch } from '@/store/batch-actions';
+import { useSettings, useStore } from '@/store/hooks';
 import { setFgFromReading } from '@/store/reading-actions';
 
 import { openBatchEditor } from '../detail-actions';
 import { FermentationChart } from './fermentation-chart';
+import { GravityButton } from './gravity-button';
 import { LatestGravity } from './latest-gravity';
 import { ReadinessNotice } from './readiness-notice';
 
-function FinalGravityButton({
-  batchId,
-  reading,
-}: {
-  batchId: string;
-  reading: Reading;
-}): ReactNode {
-  const store = useStore();
-  const runAction = useAction();
-
-  async function saveFinalGravity(): Promise<void> {
-    await setFgFromReading(store, batchId, reading);
-    store.services.haptics.play('success');
-    store.services.toasts.showSuccess('Final gravity saved');
-  }
-
-  return (
-    <Button
-      variant="secondary"
-      isCompact
-      label="Use as final gravity"
-      onPress={() => runAction(saveFinalGravity, 'Couldn’t set the final gravity')}
-    />
-  );
-}
-
 export function FermentationCard({ batch }: { batch: Batch }): ReactNode {
+  const store = useStore();
+  const { gravityUnit } = useSettings();
+  const offeredOg = batch.og === null ? getBrewDayGravity(batch) : null;
   const latestReading = getCorrectedReadings(batch).findLast(({ gravity }) => gravity !== null);
   const needsOg =
     batch.og === null && batch.readings.some(({ instrument }) => instrument === 'refractometer');
@@ -60,12 +38,23 @@ export function FermentationCard({ batch }: { batch: Batch }): ReactNode {
           <LatestGravity latestReading={latestReading} og={batch.og} />
           <FermentationChart batch={batch} />
           {isAwaitingPackaging(batch) ? <ReadinessNotice batch={batch} /> : null}
-          {canOfferFinalGravity(batch) ? (
-            <FinalGravityButton batchId={batch.id} reading={latestReading.reading} />
+          {canOfferFinalGravity(batch) && latestReading.date !== batch.brewDate ? (
+            <GravityButton
+              label="Use as final gravity"
+              savedMessage="Final gravity saved"
+              save={() => setFgFromReading(store, batch.id, latestReading.reading)}
+            />
           ) : null}
         </>
       ) : null}
-      {needsOg ? (
+      {offeredOg === null ? null : (
+        <GravityButton
+          label={`Use ${formatGravity(offeredOg, gravityUnit)} as original gravity`}
+          savedMessage="Original gravity saved"
+          save={() => updateBatch(store, batch.id, (current) => ({ ...current, og: offeredOg }))}
+        />
+      )}
+      {needsOg && offeredOg === null ? (
         <Notice
           tone="warning"
           title="An original gravity is needed"
