@@ -43,7 +43,7 @@ export function ImportStart({ isPicking, onChooseFile }: ImportStartProps): Reac
         </View>
         <RowCard>
           {SOURCES.map((source) => (
-            <Row key={source.title} {...source} />
+            <Row key={source.title} {...source} onPress={onChooseFile} />
           ))}
         </RowCard>
         <RowCard>

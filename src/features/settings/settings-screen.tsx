@@ -20,9 +20,9 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView>
         <AppearanceSection />
         <RemindersSection />
+        <UnitsSection />
         <BackupSection />
         <DataSection />
-        <UnitsSection />
         <RowCard>
           <Row icon={Info} title="About" onPress={() => router.navigate('/about')} />
         </RowCard>
