@@ -39,7 +39,9 @@ const localDateTimeSchema = type('string').narrow(
   (text, context) => isLocalDateTime(text) || context.mustBe('a YYYY-MM-DDTHH:mm:ss time'),
 );
 /** The output of `Date.prototype.toISOString`, so string order is chronological order. */
-export const timestampSchema = type(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/).as<string>();
+export const timestampSchema = type(
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/,
+).as<string>();
 
 export const gravitySchema = type('0.99 <= number <= 1.2');
 export const brixSchema = type('0 <= number <= 45');

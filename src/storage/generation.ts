@@ -1,3 +1,5 @@
+import { type } from 'arktype';
+
 import { type Batch, batchSchema } from '@/domain/batch';
 import { createCheckpoint, type TaskOptions } from '@/domain/checkpoint';
 import { type Settings, settingsSchema } from '@/domain/settings';
@@ -21,6 +23,18 @@ export interface Log {
 }
 
 const BATCHES_PER_WRITE = 50;
+
+const fieldsSchema = type('Record<string, unknown>');
+
+/** A missing or invalid field takes its default, and the other fields keep their stored values. */
+function decodeSettings(text: string, defaultSettings: Settings): Settings {
+  let settings = defaultSettings;
+  for (const [name, value] of Object.entries(decodeRecord(text, fieldsSchema) ?? {})) {
+    const nextSettings = { ...settings, [name]: value };
+    if (settingsSchema.allows(nextSettings)) settings = nextSettings;
+  }
+  return settings;
+}
 
 /** Rejects when a read fails or when `allKeys` has no key of the generation. */
 export async function readGeneration(
@@ -48,7 +62,7 @@ export async function readGeneration(
   }
 
   // Damaged settings are not rewritten until the brewer changes one.
-  const settings = decodeRecord(settingsText ?? '', settingsSchema) ?? defaultSettings;
+  const settings = decodeSettings(settingsText ?? '', defaultSettings);
   return { batches, settings, unreadableRecords };
 }
 

@@ -7,6 +7,7 @@ import { ROOT_KEY } from '@/storage/keys';
 import { updateBatch } from './batch-actions';
 import { recoverLog } from './load-log';
 import { shareUnreadableRecords } from './raw-export';
+import { getBackupSeriesId } from './transfer/backup-series';
 
 const batches = [buildBatch({ id: 'first' }), buildBatch({ id: 'second' })];
 
@@ -59,6 +60,34 @@ test('recovering from a missing root loads the stored batches', async () => {
   const store = await openStore(services);
   await recoverLog(store);
   expect(store.state.batches).toEqual(batches);
+});
+
+test('recovering starts a new backup series', async () => {
+  const services = await createSeededServices();
+  FAULTS.rootUnreadable(services);
+  const store = await openStore(services);
+  const seriesId = await getBackupSeriesId(store);
+  await recoverLog(store);
+  expect(await getBackupSeriesId(store)).not.toBe(seriesId);
+});
+
+test('a database that the system has reset starts a new backup series', async () => {
+  const services = await createSeededServices();
+  const seriesId = await getBackupSeriesId(await openStore(services));
+  services.keyValueStorage.values.clear();
+  expect(await getBackupSeriesId(await openStore(services))).not.toBe(seriesId);
+});
+
+test.each([
+  ['lack a field', { theme: 'dark' }],
+  ['have an invalid field', { theme: 'dark', reminderHour: 24 }],
+])('stored settings that %s keep their other fields', async (_name, storedSettings) => {
+  const services = await createSeededServices();
+  const { values } = services.keyValueStorage;
+  const key = [...values.keys()].find((name) => name.endsWith(':settings'));
+  values.set(key, JSON.stringify(storedSettings));
+  const { settings } = (await openStore(services)).state;
+  expect(settings).toMatchObject({ theme: 'dark', reminderHour: 9 });
 });
 
 test('the other batches load beside a damaged record', async () => {

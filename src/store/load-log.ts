@@ -1,6 +1,7 @@
 import type { Log } from '@/storage/generation';
 
 import { getDefaultSettings, type LoadStatus, publishWholeLog, type Store } from './store';
+import { renewBackupSeriesId } from './transfer/backup-series';
 
 async function createEmptyLog(store: Store): Promise<Log> {
   const log = { batches: [], settings: getDefaultSettings(store), unreadableRecords: [] };
@@ -19,6 +20,8 @@ async function openLog(store: Store): Promise<LoadStatus> {
   // Both platforms reset a damaged database silently; surviving photos show that a log existed.
   const photoFileNames = await store.services.fileStorage.listFileNames('photos');
   if (photoFileNames.length > 0) return 'rootUnreadable';
+  // The series id outlives a database reset, and the new log must not prune the lost log's backups.
+  await renewBackupSeriesId(store);
   publishWholeLog(store, await createEmptyLog(store));
   return 'ready';
 }
@@ -38,6 +41,8 @@ export function loadLog(store: Store): Promise<void> {
 /** Leaves 'rootUnreadable', at the brewer's request, with whatever batches are still stored. */
 export async function recoverLog(store: Store): Promise<void> {
   await store.enqueueWrite(async () => {
+    // The backups written so far may hold batches that the recovered log lacks.
+    await renewBackupSeriesId(store);
     if (!(await store.repository.rebuildRoot())) await createEmptyLog(store);
   });
   await loadLog(store);

@@ -98,6 +98,7 @@ test.each([
   ['a gravity out of range', (file) => (file.batches[0].og = 5), /^Batch 1: og must be/],
   ['FG above OG', (file) => Object.assign(file.batches[0], { og: 1.04, fg: 1.05 }), /fg must be/],
   ['an impossible timestamp', (file) => (file.batches[0].updatedAt = 'soon'), /updatedAt/],
+  ['month 13', (file) => (file.batches[0].updatedAt = '2027-13-01T00:00:00.000Z'), /updatedAt/],
   ['an impossible date', (file) => (file.milestones[0].dueDate = '2027-02-30'), /dueDate/],
   ['an unknown theme', (file) => (file.settings.theme = 'sepia'), /theme/],
   ['a duplicate batch id', (file) => file.batches.push(file.batches[0]), /same id/],
