@@ -59,9 +59,9 @@ async function inspectBackup(source: ByteSource): Promise<Inspection> {
 
 async function inspectExternalFile(source: ByteSource): Promise<Inspection> {
   assertFileSizeAllowed(source.sizeBytes);
-  const buildPreview = parseExternalFile(await source.readBytes(0, source.sizeBytes));
+  const buildPreview = await parseExternalFile(await source.readBytes(0, source.sizeBytes));
   const context = { today: toCalendarDate(new Date()), settings: createDefaultSettings('metric') };
-  const preview = buildPreview(DEFAULT_CHOICES, context);
+  const preview = await buildPreview(DEFAULT_CHOICES, context);
   const { readings, downsampledCount } = selectReadings(
     preview.kind === 'readings' ? preview.readings : [],
     [],

@@ -9,8 +9,13 @@ import { undoImport } from './replace-log';
 
 const ownReading = buildReading();
 const ownBatch = buildBatch({ readings: [ownReading] });
-const { batches } = previewBatches(readImportFixture('brew-log.csv'));
-const { readings } = previewReadings(readImportFixture('tilt.csv'));
+let batches;
+let readings;
+
+beforeAll(async () => {
+  ({ batches } = await previewBatches(readImportFixture('brew-log.csv')));
+  ({ readings } = await previewReadings(readImportFixture('tilt.csv')));
+});
 
 const openLog = () => openStore(createFakeServices(), { batches: [ownBatch] });
 const readStoredBatches = async (store) => (await openStore(store.services)).state.batches;
@@ -39,7 +44,7 @@ test('importing the same batches twice adds nothing', async () => {
 test('importing the log’s own CSV adds nothing', async () => {
   const store = await openLog();
   const text = serializeBatchesCsv([ownBatch], store.state.settings, store.state.today);
-  expect(await importBatches(store, previewBatches(text).batches)).toBe(0);
+  expect(await importBatches(store, (await previewBatches(text)).batches)).toBe(0);
 });
 
 test('a failed write leaves the log unchanged', async () => {

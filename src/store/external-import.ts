@@ -26,13 +26,17 @@ function loadParsers(): Parsers {
 }
 
 /** Reads and tokenizes a file from another app, and writes nothing. Rejects with `ImportError`. */
-export async function readExternalFile(store: Store, file: AppFile): Promise<PreviewBuilder> {
+export async function readExternalFile(
+  store: Store,
+  file: AppFile,
+  signal?: AbortSignal,
+): Promise<PreviewBuilder> {
   const { sizeBytes, readBytes } = await openByteSource(store, file);
   assertFileSizeAllowed(sizeBytes);
   const bytes = await readBytes(0, sizeBytes);
-  // Parsing blocks the thread, so the caller's progress state gets a turn to render first.
+  // Tokenizing blocks the thread, so the caller's progress state gets a turn to render first.
   await new Promise((resolve) => setTimeout(resolve, 0));
-  return loadParsers().parseExternalFile(bytes);
+  return loadParsers().parseExternalFile(bytes, signal);
 }
 
 /** Returns the batches that the log lacks. The key of a row of this app's CSV is the batch's id. */

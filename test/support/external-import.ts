@@ -19,29 +19,33 @@ export function readImportFixture(fileName: string): string {
 }
 
 /** Previews `content` on 11 January 2027, for a brewer who uses metric units. */
-export function previewFile(
+export async function previewFile(
   content: string | Uint8Array,
   { answers = {}, columnMapping = null, settings }: PreviewOptions = {},
-): ImportPreview {
+): Promise<ImportPreview> {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   const context = {
     today: '2027-01-11',
     settings: { ...createDefaultSettings('metric'), ...settings },
   };
-  return parseExternalFile(bytes)({ answers, columnMapping }, context);
+  const buildPreview = await parseExternalFile(bytes);
+  return buildPreview({ answers, columnMapping }, context);
 }
 
-export function previewBatches(
+export async function previewBatches(
   content: string | Uint8Array,
   options?: PreviewOptions,
-): BatchesPreview {
-  const preview = previewFile(content, options);
+): Promise<BatchesPreview> {
+  const preview = await previewFile(content, options);
   if (preview.kind !== 'batches') throw new Error(`preview.kind is '${preview.kind}'`);
   return preview;
 }
 
-export function previewReadings(content: string, options?: PreviewOptions): ReadingsPreview {
-  const preview = previewFile(content, options);
+export async function previewReadings(
+  content: string,
+  options?: PreviewOptions,
+): Promise<ReadingsPreview> {
+  const preview = await previewFile(content, options);
   if (preview.kind !== 'readings') throw new Error(`preview.kind is '${preview.kind}'`);
   return preview;
 }

@@ -1,3 +1,4 @@
+import { type Checkpoint, createCheckpoint, mapWithCheckpoint } from '@/domain/checkpoint';
 import { formatRating } from '@/domain/format-figures';
 
 import { buildBatches } from '../external/build-batches';
@@ -100,17 +101,18 @@ function toBrewedBatch(
   };
 }
 
-function toSourceBatches(
+async function toSourceBatches(
   records: readonly KeyedRecord[],
   context: ImportContext,
   report: ImportReport,
-): SourceBatch[] {
+  checkpoint: Checkpoint,
+): Promise<SourceBatch[]> {
   const brewedRecords = new Set(records.filter((record) => isMeasured(record, context, report)));
   const resolveDate = createDateResolver(
     [...brewedRecords].map(({ parsedDate }) => parsedDate),
     report,
   );
-  return records.map((record) => {
+  return mapWithCheckpoint(records, checkpoint, (record) => {
     const subject = record.name || record.position;
     for (const figure of record.gravities.ignoredDefaults) {
       report.addNotice(
@@ -125,7 +127,10 @@ function toSourceBatches(
   });
 }
 
-export function parseBeerXml(text: string): PreviewBuilder {
+export async function parseBeerXml(
+  text: string,
+  parseCheckpoint: Checkpoint,
+): Promise<PreviewBuilder> {
   const { nodes, isTruncated } = readRecipeNodes(text);
   const truncatedNode = isTruncated ? nodes.pop() : undefined;
   if (nodes.length === 0) {
@@ -140,7 +145,7 @@ export function parseBeerXml(text: string): PreviewBuilder {
   assertRecordCountAllowed(nodes.length);
 
   const numberKey = createKeyNumberer();
-  const records = nodes.flatMap((node, index) =>
+  const recordsByNode = await mapWithCheckpoint(nodes, parseCheckpoint, (node, index) =>
     readRecords(node).map((record) => ({
       ...record,
       position: `Recipe ${index + 1}`,
@@ -148,14 +153,17 @@ export function parseBeerXml(text: string): PreviewBuilder {
       parsedDate: parseDate(record.dateText),
     })),
   );
+  const records = recordsByNode.flat();
 
-  return (choices, context) => {
+  return async (choices, context, signal) => {
+    const checkpoint = createCheckpoint(signal);
     const report = new ImportReport(choices.answers);
     if (truncatedNode) {
       const subject = getText(truncatedNode, 'NAME') || `Recipe ${nodes.length + 1}`;
       report.addNotice('skippedRecord', subject, 'The file ends in the middle of this recipe.');
     }
-    const batches = buildBatches(toSourceBatches(records, context, report), context, report);
+    const sources = await toSourceBatches(records, context, report, checkpoint);
+    const batches = await buildBatches(sources, context, report, checkpoint);
     const { questions, notices } = report;
     return { kind: 'batches', formatLabel: 'BeerXML', batches, table: null, questions, notices };
   };

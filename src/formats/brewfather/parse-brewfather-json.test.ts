@@ -13,11 +13,11 @@ const exportAll = JSON.stringify({
   data: { batches: [fixture], recipes: [recipe] },
 });
 
-const readBatch = (fields = {}) =>
-  previewBatches(JSON.stringify({ ...fixture, ...fields })).batches[0];
+const readBatch = async (fields = {}) =>
+  (await previewBatches(JSON.stringify({ ...fixture, ...fields }))).batches[0];
 
-test('imports a batch’s measurements under its recipe’s name', () => {
-  expect(readBatch()).toMatchObject({
+test('imports a batch’s measurements under its recipe’s name', async () => {
+  expect(await readBatch()).toMatchObject({
     importKey: 'brewfather:batch-a1',
     name: 'Midsummer Pale',
     style: 'American Pale Ale',
@@ -37,32 +37,32 @@ test.each([
   ['Amsterdam', '2026-06-19T22:00:00Z'],
   ['Auckland', '2026-06-19T12:00:00Z'],
   ['Los Angeles', '2026-06-20T07:00:00Z'],
-])('midnight in %s is the same brew day in any time zone', (_, instant) => {
-  expect(readBatch({ brewDate: Date.parse(instant) }).brewDate).toBe('2026-06-20');
+])('midnight in %s is the same brew day in any time zone', async (_, instant) => {
+  expect((await readBatch({ brewDate: Date.parse(instant) })).brewDate).toBe('2026-06-20');
 });
 
-test('a completed batch has its dry hop and kegging done', () => {
-  expect(readBatch().milestones).toMatchObject([
+test('a completed batch has its dry hop and kegging done', async () => {
+  expect((await readBatch()).milestones).toMatchObject([
     { kind: 'dryhop', done: true },
     { kind: 'keg', done: true, doneDate: '2026-07-04' },
   ]);
 });
 
-test('the projected bottling date of a fermenting batch is not done', () => {
-  const { milestones } = readBatch({ status: 'Fermenting', carbonationType: 'Sugar' });
+test('the projected bottling date of a fermenting batch is not done', async () => {
+  const { milestones } = await readBatch({ status: 'Fermenting', carbonationType: 'Sugar' });
   expect(milestones.at(-1)).toMatchObject({ kind: 'bottle', done: false });
 });
 
-test('a plan whose date has passed loses its dates', () => {
-  expect(readBatch({ status: 'Planning' })).toMatchObject({
+test('a plan whose date has passed loses its dates', async () => {
+  expect(await readBatch({ status: 'Planning' })).toMatchObject({
     status: 'planned',
     brewDate: null,
     milestones: [],
   });
 });
 
-test('never imports measuredAbv or the recipe’s gravities as measurements', () => {
-  expect(readBatch({ measuredOg: undefined, measuredFg: undefined })).toMatchObject({
+test('never imports measuredAbv or the recipe’s gravities as measurements', async () => {
+  expect(await readBatch({ measuredOg: undefined, measuredFg: undefined })).toMatchObject({
     og: null,
     fg: null,
     abvManual: null,
@@ -73,67 +73,67 @@ test('never imports measuredAbv or the recipe’s gravities as measurements', ()
 test.each([
   [78, 4],
   [10, 1],
-])('a rating of %d out of 100 is %d stars', (tasteRating, rating) => {
-  expect(readBatch({ tasteRating }).tastingNotes).toMatchObject([
+])('a rating of %d out of 100 is %d stars', async (tasteRating, rating) => {
+  expect((await readBatch({ tasteRating })).tastingNotes).toMatchObject([
     { rating, overall: 'Grapefruit and pine.' },
   ]);
 });
 
-test('tasting text without a rating goes to the observations', () => {
-  expect(readBatch({ tasteRating: 0 }).observations).toContain(
+test('tasting text without a rating goes to the observations', async () => {
+  expect((await readBatch({ tasteRating: 0 })).observations).toContain(
     'Tasting notes: Grapefruit and pine.',
   );
 });
 
-test('keeps the batch notes, then the log oldest first', () => {
-  expect(readBatch().observations).toMatch(
+test('keeps the batch notes, then the log oldest first', async () => {
+  expect((await readBatch()).observations).toMatch(
     /#7\n\nStuck sparge.\n\n2026-06-2\d: Bubbling.\n2026-06-2\d: Dry hopped.$/,
   );
 });
 
-test('hop amounts are grams and dry hop times are days', () => {
-  expect(readBatch().recipe).toContain('50 g Cascade, 6% AA, dry hop 4 days');
+test('hop amounts are grams and dry hop times are days', async () => {
+  expect((await readBatch()).recipe).toContain('50 g Cascade, 6% AA, dry hop 4 days');
 });
 
 test.each([
   ['Brassin', 'Midsummer Pale'],
   ['Wedding beer', 'Wedding beer'],
-])('a batch named %s is imported as %s', (name, expectedName) => {
-  expect(readBatch({ name }).name).toBe(expectedName);
+])('a batch named %s is imported as %s', async (name, expectedName) => {
+  expect((await readBatch({ name })).name).toBe(expectedName);
 });
 
-test('a recipe is a planned batch', () => {
-  expect(previewBatches(JSON.stringify(recipe)).batches).toMatchObject([
+test('a recipe is a planned batch', async () => {
+  expect((await previewBatches(JSON.stringify(recipe))).batches).toMatchObject([
     { status: 'planned', og: null, batchSize: 20 },
   ]);
 });
 
-test('a batch that an array repeats is imported once', () => {
-  expect(previewBatches(JSON.stringify([fixture, fixture])).batches).toHaveLength(1);
+test('a batch that an array repeats is imported once', async () => {
+  expect((await previewBatches(JSON.stringify([fixture, fixture]))).batches).toHaveLength(1);
 });
 
-test('"export all" lists its recipes as skipped by default', () => {
-  expect(getNoticeTexts(previewBatches(exportAll))).toContain(
+test('"export all" lists its recipes as skipped by default', async () => {
+  expect(getNoticeTexts(await previewBatches(exportAll))).toContain(
     'Midsummer Pale: It is a recipe, not a batch.',
   );
 });
 
-test('"export all" adds its recipes on request', () => {
-  const { batches } = previewBatches(exportAll, { answers: { recipeSelection: 'all' } });
+test('"export all" adds its recipes on request', async () => {
+  const { batches } = await previewBatches(exportAll, { answers: { recipeSelection: 'all' } });
   expect(batches.map(({ status }) => status)).toEqual(['complete', 'planned']);
 });
 
-test('stores nothing about the Brewfather account', () => {
-  expect(JSON.stringify(previewBatches(exportAll))).not.toContain('private');
+test('stores nothing about the Brewfather account', async () => {
+  expect(JSON.stringify(await previewBatches(exportAll))).not.toContain('private');
 });
 
-test('an array of readings is a hydrometer log in local time', () => {
+test('an array of readings is a hydrometer log in local time', async () => {
   const time = new Date(2027, 0, 5, 8, 30).getTime();
   const text = JSON.stringify([
     { time, sg: 1.02, temp: 19.4, comment: 'Cloudy' },
     { time, sg: null },
   ]);
-  expect(previewReadings(text).readings).toMatchObject([
+  expect((await previewReadings(text)).readings).toMatchObject([
     { takenAt: '2027-01-05T08:30:00', gravity: 1.02, temperatureCelsius: 19.4, note: 'Cloudy' },
   ]);
 });

@@ -1,3 +1,4 @@
+import { type Checkpoint, createCheckpoint, mapWithCheckpoint } from '@/domain/checkpoint';
 import { formatCount } from '@/domain/format-figures';
 
 import { INVALID_BACKUP_TITLE } from '../export-file/errors';
@@ -43,8 +44,11 @@ function isReading(node: SourceNode): boolean {
   return 'time' in node && 'sg' in node;
 }
 
-function createReadingsPreviewBuilder(nodes: readonly SourceNode[]): PreviewBuilder {
-  const readings = nodes.map((node, index) => ({
+async function createReadingsPreviewBuilder(
+  nodes: readonly SourceNode[],
+  parseCheckpoint: Checkpoint,
+): Promise<PreviewBuilder> {
+  const readings = await mapWithCheckpoint(nodes, parseCheckpoint, (node, index) => ({
     position: `Reading ${index + 1}`,
     time: parseDate(getText(node, 'time')),
     gravityText: getText(node, 'sg'),
@@ -52,7 +56,8 @@ function createReadingsPreviewBuilder(nodes: readonly SourceNode[]): PreviewBuil
     temperatureCelsius: getNumber(node, 'temp'),
     note: getText(node, 'comment'),
   }));
-  return (choices) => buildReadingsPreview(readings, new ImportReport(choices.answers));
+  return (choices, _context, signal) =>
+    buildReadingsPreview(readings, new ImportReport(choices.answers), createCheckpoint(signal));
 }
 
 /** Beside batches, recipes are the brewer's library rather than plans, so they are optional. */
@@ -78,14 +83,16 @@ function createBatchesPreviewBuilder(
   otherCount: number,
 ): PreviewBuilder {
   assertRecordCountAllowed(batchNodes.length || recipeNodes.length);
-  return (choices, context) => {
+  return async (choices, context, signal) => {
+    const checkpoint = createCheckpoint(signal);
     const report = new ImportReport(choices.answers);
-    const sources = batchNodes.map((node, index) =>
+    const sources = await mapWithCheckpoint(batchNodes, checkpoint, (node, index) =>
       readBatch(node, `Batch ${index + 1}`, context.settings),
     );
     const hasBoth = batchNodes.length > 0 && recipeNodes.length > 0;
     const areRecipesIncluded = !hasBoth || shouldImportRecipes(recipeNodes.length, report);
-    recipeNodes.forEach((node, index) => {
+    for (const [index, node] of recipeNodes.entries()) {
+      await checkpoint();
       const position = `Recipe ${index + 1}`;
       if (areRecipesIncluded) sources.push(readRecipeBatch(node, position, context.settings));
       else
@@ -94,7 +101,7 @@ function createBatchesPreviewBuilder(
           getText(node, 'name') || position,
           'It is a recipe, not a batch.',
         );
-    });
+    }
     if (otherCount > 0) {
       report.addNotice(
         'skippedRecord',
@@ -103,14 +110,17 @@ function createBatchesPreviewBuilder(
         otherCount,
       );
     }
-    const batches = buildBatches(sources, context, report);
+    const batches = await buildBatches(sources, context, report, checkpoint);
     const { questions, notices } = report;
     return { kind: 'batches', formatLabel: 'Brewfather', batches, table: null, questions, notices };
   };
 }
 
 /** Accepts a batch, a recipe, an array of either, an array of readings, or "export all". */
-export function parseBrewfatherJson(text: string): PreviewBuilder {
+export async function parseBrewfatherJson(
+  text: string,
+  checkpoint: Checkpoint,
+): Promise<PreviewBuilder> {
   const root = parseJson(text);
   if (isSourceNode(root) && getText(root, '_type').startsWith('Brewfather_Export')) {
     const data = getChild(root, 'data');
@@ -128,6 +138,6 @@ export function parseBrewfatherJson(text: string): PreviewBuilder {
   const recordCount = batchNodes.length + recipeNodes.length;
   if (recordCount > 0)
     return createBatchesPreviewBuilder(batchNodes, recipeNodes, entries.length - recordCount);
-  if (nodes.some(isReading)) return createReadingsPreviewBuilder(nodes);
+  if (nodes.some(isReading)) return createReadingsPreviewBuilder(nodes, checkpoint);
   throw createUnknownFormatError();
 }

@@ -1,6 +1,7 @@
 import { batchSchema, type TastingNote } from '@/domain/batch';
 import { createBatchDraft, DEFAULT_BATCH_SIZES } from '@/domain/batch-draft';
 import type { CalendarDate } from '@/domain/calendar-date';
+import type { Checkpoint } from '@/domain/checkpoint';
 import { formatCount } from '@/domain/format-figures';
 import { STATUS_LABELS } from '@/domain/labels';
 import { MAX_NAME_LENGTH, MAX_TAGS_PER_BATCH, MAX_TEXT_LENGTH } from '@/domain/limits';
@@ -117,14 +118,16 @@ function findSkipReason(batch: ImportedBatch, importKeys: ReadonlySet<string>): 
 }
 
 /** Applies the rules that all formats share, and reports every skipped record, value and default. */
-export function buildBatches(
+export async function buildBatches(
   sources: readonly SourceBatch[],
   context: ImportContext,
   report: ImportReport,
-): ImportedBatch[] {
+  checkpoint: Checkpoint,
+): Promise<ImportedBatch[]> {
   const batches: ImportedBatch[] = [];
   const importKeys = new Set<string>();
   for (const source of sources) {
+    await checkpoint();
     const { batch, rejectedValues, defaultMessages } = buildBatch(source, context);
     const skipReason = findSkipReason(batch, importKeys);
     if (skipReason) {

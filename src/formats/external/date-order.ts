@@ -8,6 +8,7 @@ import type { DateOrder, ParsedDate } from './parse-date';
 /** Returns null for an ambiguous date while the order is unknown. */
 export type DateResolver = (parsedDate: ParsedDate) => CalendarDate | null;
 
+const DATE_ORDERS: readonly DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 const ORDER_LABELS: Record<DateOrder, string> = {
   dayFirst: 'Day first',
   monthFirst: 'Month first',
@@ -30,26 +31,49 @@ function askDateOrder({ text, candidates }: ParsedDate, report: ImportReport): D
   );
 }
 
+/** Returns the orders that fit every date, or all of them when the dates contradict each other. */
+function findPossibleOrders(parsedDates: readonly ParsedDate[]): readonly DateOrder[] {
+  const possibleOrders = DATE_ORDERS.filter((order) =>
+    parsedDates.every(({ candidates }) =>
+      candidates.some((candidate) => candidate.order === null || candidate.order === order),
+    ),
+  );
+  return possibleOrders.length > 0 ? possibleOrders : DATE_ORDERS;
+}
+
+/** Returns the date that `orders` read in the most different ways, or null when they all agree. */
+function findAmbiguousDate(
+  parsedDates: readonly ParsedDate[],
+  orders: readonly DateOrder[],
+): ParsedDate | null {
+  let ambiguousDate: ParsedDate | null = null;
+  let maxDateCount = 1;
+  for (const parsedDate of parsedDates) {
+    if (maxDateCount === orders.length) break;
+    const candidates = parsedDate.candidates.filter(({ order }) => order && orders.includes(order));
+    const dateCount = new Set(candidates.map(({ date }) => date)).size;
+    if (dateCount <= maxDateCount) continue;
+    ambiguousDate = { ...parsedDate, candidates };
+    maxDateCount = dateCount;
+  }
+  return ambiguousDate;
+}
+
 /**
  * Decides the order from all the dates of a file: a date such as 21/05/2020 settles it. Asks when
  * no date does, or when dates contradict each other.
  */
 export function createDateResolver(
-  parsedDates: readonly (ParsedDate | null)[],
+  optionalDates: readonly (ParsedDate | null)[],
   report: ImportReport,
 ): DateResolver {
-  const provenOrders = new Set<DateOrder>();
-  let ambiguousDate: ParsedDate | undefined;
-  for (const parsedDate of parsedDates) {
-    const [candidate, otherCandidate] = parsedDate?.candidates ?? [];
-    if (parsedDate && otherCandidate) ambiguousDate ??= parsedDate;
-    else if (candidate?.order) provenOrders.add(candidate.order);
-  }
+  const parsedDates = optionalDates.filter((parsedDate) => parsedDate !== null);
+  const orders = findPossibleOrders(parsedDates);
+  const ambiguousDate = findAmbiguousDate(parsedDates, orders);
+  const fileOrder = ambiguousDate ? askDateOrder(ambiguousDate, report) : orders[0];
 
-  let fileOrder: DateOrder | null | undefined;
-  if (provenOrders.size === 1) [fileOrder] = provenOrders;
-  else if (ambiguousDate) fileOrder = askDateOrder(ambiguousDate, report);
-
-  return ({ candidates }) =>
-    candidates.find(({ order }) => candidates.length === 1 || order === fileOrder)?.date ?? null;
+  return ({ candidates }) => {
+    if (fileOrder === null && candidates.length > 1) return null;
+    return (candidates.find(({ order }) => order === fileOrder) ?? candidates[0])?.date ?? null;
+  };
 }

@@ -2,8 +2,16 @@ import { analyse } from 'chardet';
 
 const BYTES_BEFORE_SAMPLE = 1024;
 const SAMPLE_BYTES = 4096;
-/** What chardet gives valid UTF-8 with up to three accents; English prose alone can outscore it. */
-const VALID_UTF8_CONFIDENCE = 80;
+/**
+ * chardet tells the Latin code pages apart by letter frequencies, which a list of beer names lacks,
+ * so it is trusted only with these. Valid UTF-8 scores 80 or more.
+ */
+const MIN_CONFIDENCES: Partial<Record<string, number>> = {
+  'UTF-8': 80,
+  'UTF-16LE': 80,
+  'UTF-16BE': 80,
+  'windows-1251': 20,
+};
 
 /**
  * `analyse` needs about 17 ms per kilobyte without a JIT, so it receives a sample. Encodings differ
@@ -15,11 +23,9 @@ function getSample(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(start - (start % 2), start + SAMPLE_BYTES);
 }
 
-/** Throws a `RangeError` for an encoding that the runtime's `TextDecoder` lacks. */
 export function decodeText(bytes: Uint8Array): string {
-  const matches = analyse(getSample(bytes));
-  const utf8Match = matches.find(
-    ({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE,
+  const match = analyse(getSample(bytes)).find(
+    ({ name, confidence }) => confidence >= (MIN_CONFIDENCES[name] ?? Infinity),
   );
-  return new TextDecoder((utf8Match ?? matches[0])?.name).decode(bytes);
+  return new TextDecoder(match?.name ?? 'windows-1252').decode(bytes);
 }

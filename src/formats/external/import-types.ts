@@ -82,4 +82,8 @@ export interface ReadingsPreview extends PreviewBase {
 export type ImportPreview = BatchesPreview | ReadingsPreview;
 
 /** Builds the preview of a file that has been decoded and tokenized once. */
-export type PreviewBuilder = (choices: ImportChoices, context: ImportContext) => ImportPreview;
+export type PreviewBuilder = (
+  choices: ImportChoices,
+  context: ImportContext,
+  signal?: AbortSignal,
+) => Promise<ImportPreview>;

@@ -33,7 +33,7 @@ export interface ParsedDate {
 }
 
 const MONTH_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
-const MONTHS_BY_NAME = new Map(
+const MONTHS_BY_NAME = new Map<string, number>(
   [enGB, de, es, fr, it, nb, nl, pt, sv].flatMap(({ localize }) =>
     MONTH_INDEXES.flatMap((index) =>
       (['wide', 'abbreviated'] as const).map(
@@ -42,13 +42,17 @@ const MONTHS_BY_NAME = new Map(
       ),
     ),
   ),
-);
+)
+  // Excel's German abbreviation, which date-fns lacks.
+  .set('mrz', 3);
 
 const TIME_PATTERN =
   /(?:^|[\sT,]+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(?:(?:GMT|UTC)?\s?([-+]\d\d(?::?\d\d)?)|(Z|UTC|GMT))?(?: \(.*\))?$/i;
 /** Three numbers, optionally after a weekday. */
 const NUMERIC_DATE_PATTERN = /^(?:[a-z]+\.?,? )?(\d{1,4}) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{1,4})\.?$/i;
 const COMPACT_DATE_PATTERN = /^(\d{4}|\d\d)(\d\d)(\d\d)$/;
+/** The forms in which a two-digit year can come first. */
+const SHORT_ISO_DATE_PATTERN = /^\d\d-?\d\d-?\d\d$/;
 const MAX_DATE_LENGTH = 80;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 const SECONDS_PER_DAY = 86_400;
@@ -68,8 +72,7 @@ function createCandidates(
 }
 
 function parseNumericDate(text: string): DateCandidate[] | null {
-  const compactMatch = COMPACT_DATE_PATTERN.exec(text);
-  const match = compactMatch ?? NUMERIC_DATE_PATTERN.exec(text);
+  const match = COMPACT_DATE_PATTERN.exec(text) ?? NUMERIC_DATE_PATTERN.exec(text);
   if (!match) return null;
   const [, first = '', second = '', third = ''] = match;
   if (first.length === 4) return createCandidates(first, second, third, null);
@@ -77,7 +80,9 @@ function parseNumericDate(text: string): DateCandidate[] | null {
   const candidates = [
     ...createCandidates(third, second, first, 'dayFirst'),
     ...createCandidates(third, first, second, 'monthFirst'),
-    ...(compactMatch ? createCandidates(first, second, third, 'yearFirst') : []),
+    ...(SHORT_ISO_DATE_PATTERN.test(text)
+      ? createCandidates(first, second, third, 'yearFirst')
+      : []),
   ];
   const [{ date } = { date: '' }] = candidates;
   const isOrderIrrelevant =

@@ -1,16 +1,19 @@
 import * as fc from 'fast-check';
 
 import { batchSchema, readingSchema } from '@/domain/batch';
+import { createDefaultSettings } from '@/domain/settings';
 import { buildBatch } from '@test/support/builders';
 import { previewFile, readImportFixture } from '@test/support/external-import';
 
 import { ImportError } from './import-error';
+import { DEFAULT_CHOICES } from './import-types';
+import { parseExternalFile } from './parse-external-file';
 
 const FIXTURE_NAMES = ['brew-log.csv', 'tilt.csv', 'recipes.xml', 'brewfather-batch.json'];
 
-function getRefusal(content) {
+async function getRefusal(content) {
   try {
-    previewFile(content);
+    await previewFile(content);
   } catch (error) {
     if (error instanceof ImportError) return `${error.heading}: ${error.message}`;
     throw error;
@@ -28,11 +31,11 @@ describe.each(FIXTURE_NAMES)('%s', (fileName) => {
     ['Windows-1252', () => Buffer.from(text, 'latin1')],
     ['UTF-16', () => Buffer.from(`\ufeff${text}`, 'utf16le')],
     ['decomposed accents', () => text.normalize('NFD')],
-  ])('gives the same preview with %s', (_, saveAgain) => {
-    expect(previewFile(saveAgain())).toEqual(previewFile(text));
+  ])('gives the same preview with %s', async (_, saveAgain) => {
+    expect(await previewFile(saveAgain())).toEqual(await previewFile(text));
   });
 
-  test('gives valid records or a message when truncated or mutated', () => {
+  test('gives valid records or a message when truncated or mutated', async () => {
     const bytes = Buffer.from(text);
     const index = fc.nat(bytes.length);
     const insertion = fc.oneof(
@@ -42,10 +45,10 @@ describe.each(FIXTURE_NAMES)('%s', (fileName) => {
         .map((part) => Buffer.from(part)),
     );
     const edits = fc.array(fc.tuple(index, fc.nat(12), insertion), { maxLength: 5 });
-    const property = fc.property(
+    const property = fc.asyncProperty(
       edits,
       fc.option(index, { freq: 2, nil: undefined }),
-      (editList, length) => {
+      async (editList, length) => {
         const content = editList
           .reduce(
             (result, [start, removedCount, insertedBytes]) =>
@@ -57,8 +60,8 @@ describe.each(FIXTURE_NAMES)('%s', (fileName) => {
             bytes,
           )
           .subarray(0, length);
-        if (getRefusal(content) !== null) return;
-        const preview = previewFile(content, {
+        if ((await getRefusal(content)) !== null) return;
+        const preview = await previewFile(content, {
           answers: { dateOrder: 'dayFirst', gravitySource: 'measured' },
         });
         if (preview.kind === 'readings')
@@ -66,13 +69,53 @@ describe.each(FIXTURE_NAMES)('%s', (fileName) => {
         else preview.batches.forEach((batch) => batchSchema.assert(buildBatch(batch)));
       },
     );
-    expect(() => fc.assert(property, { seed: 20_270_111, numRuns: 400 })).not.toThrow();
+    await expect(fc.assert(property, { seed: 20_270_111, numRuns: 400 })).resolves.toBeUndefined();
   });
 });
 
-test('decodes an accent that first occurs far into a UTF-8 file', () => {
+test('decodes an accent that first occurs far into a UTF-8 file', async () => {
   const text = `Name,OG\n${'Pale,1.050\n'.repeat(1000)}Märzen,1.056\n`;
-  expect(previewFile(text).batches.at(-1).name).toBe('Märzen');
+  expect((await previewFile(text)).batches.at(-1).name).toBe('Märzen');
+});
+
+test.each(['Süßholz', 'Forêt', 'Påskeøl', '£5 Bitter'])(
+  'decodes %s in a small Windows-1252 file',
+  async (name) => {
+    const bytes = Buffer.from(
+      `Sud;Datum;Stw\n${name};14.03.2026;12,5\nPils;15.04.2026;11\n`,
+      'latin1',
+    );
+    expect((await previewFile(bytes)).batches[0].name).toBe(name);
+  },
+);
+
+describe.each(FIXTURE_NAMES)('the preview of %s', (fileName) => {
+  const context = { today: '2027-01-11', settings: createDefaultSettings('metric') };
+  const parseFixture = () => parseExternalFile(Buffer.from(readImportFixture(fileName)));
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('yields to the event loop when its time slice is used', async () => {
+    const buildPreview = await parseFixture();
+    let nowMs = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 20));
+    const timerCallback = jest.fn();
+    setTimeout(timerCallback, 0);
+    await buildPreview(DEFAULT_CHOICES, context);
+    expect(timerCallback).toHaveBeenCalled();
+  });
+
+  test('stops when its signal is aborted', async () => {
+    const buildPreview = await parseFixture();
+    await expect(buildPreview(DEFAULT_CHOICES, context, AbortSignal.abort())).rejects.toThrow(
+      'aborted',
+    );
+  });
+});
+
+test('refuses a sheet with a column for each batch', async () => {
+  const text = 'Name,Pale,Stout\nStyle,APA,Dry Stout\nOG,1.050,1.044\nFG,1.010,1.012';
+  expect(await getRefusal(text)).toMatch(/a column for each batch.*Transpose/);
 });
 
 test.each([
@@ -81,8 +124,8 @@ test.each([
   ['a JPEG', Buffer.from([0xff, 0xd8, 0xff, 0xe0]), /This is a picture: Export BeerXML/],
   ['a .bsmx file', '<Recipe><F_R_NAME>Pale</F_R_NAME></Recipe>', /BeerSmith.*as BeerXML/],
   ['BeerXML of hops', '<HOPS><HOP><NAME>Saaz</NAME></HOP></HOPS>', /holds no recipes/],
-])('says what to export instead of %s', (_, content, expectedMessage) => {
-  expect(getRefusal(content)).toMatch(expectedMessage);
+])('says what to export instead of %s', async (_, content, expectedMessage) => {
+  expect(await getRefusal(content)).toMatch(expectedMessage);
 });
 
 test.each([
@@ -92,19 +135,21 @@ test.each([
   ['an empty file', ''],
   ['truncated JSON', '{"_type": "batch", "na'],
   ['deeply nested JSON', '['.repeat(100_000) + ']'.repeat(100_000)],
-])('refuses %s as not a valid backup', (_, content) => {
-  expect(getRefusal(content)).toMatch(/^This file isn't a valid backup/);
+])('refuses %s as not a valid backup', async (_, content) => {
+  expect(await getRefusal(content)).toMatch(/^This file isn't a valid backup/);
 });
 
-test('refuses XML that defines entities', () => {
+test('refuses XML that defines entities', async () => {
   const text = '<!DOCTYPE a [<!ENTITY b "c">]><RECIPE><NAME>&b;</NAME></RECIPE>';
-  expect(getRefusal(text)).toMatch(/defines XML entities/);
+  expect(await getRefusal(text)).toMatch(/defines XML entities/);
 });
 
-test('refuses absurdly nested XML', () => {
-  expect(getRefusal('<RECIPES>'.repeat(5000))).toMatch(/more than 100 levels/);
+test('refuses absurdly nested XML', async () => {
+  expect(await getRefusal('<RECIPES>'.repeat(5000))).toMatch(/more than 100 levels/);
 });
 
-test('refuses more rows than a log can hold', () => {
-  expect(getRefusal(`Name,OG\n${'Pale,1.050\n'.repeat(20_001)}`)).toMatch(/up to 20,000 batches/);
+test('refuses more rows than a log can hold', async () => {
+  expect(await getRefusal(`Name,OG\n${'Pale,1.050\n'.repeat(20_001)}`)).toMatch(
+    /up to 20,000 batches/,
+  );
 });

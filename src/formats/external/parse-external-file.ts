@@ -1,3 +1,5 @@
+import { createCheckpoint } from '@/domain/checkpoint';
+
 import { parseBeerXml } from '../beerxml/parse-beerxml';
 import { parseBrewfatherJson } from '../brewfather/parse-brewfather-json';
 import { INVALID_BACKUP_TITLE } from '../export-file/errors';
@@ -11,32 +13,27 @@ import { assertNotBinaryFormat, assertNotOtherXmlFormat } from './unsupported-fo
 /** An array must open with a JSON value, because a spreadsheet's title can start with '['. */
 const JSON_START_PATTERN = /^(\{|\[\s*([[\]{"\d]|$))/;
 
-function readText(bytes: Uint8Array): string {
-  try {
-    return decodeText(bytes);
-  } catch (cause) {
-    throw new ImportError('Its text can’t be read. Save it as UTF-8 and try again.', undefined, {
-      cause,
-    });
-  }
-}
-
 /**
- * Recognizes a file by its content and tokenizes it. Throws an `ImportError` when the file cannot be
- * imported at all.
+ * Recognizes a file by its content and tokenizes it. Rejects with `ImportError` when the file
+ * cannot be imported at all, and when `signal` is aborted.
  */
-export function parseExternalFile(bytes: Uint8Array): PreviewBuilder {
+export async function parseExternalFile(
+  bytes: Uint8Array,
+  signal?: AbortSignal,
+): Promise<PreviewBuilder> {
+  const checkpoint = createCheckpoint(signal);
   assertFileSizeAllowed(bytes.length);
   assertNotBinaryFormat(bytes);
-  const text = readText(bytes);
+  const text = decodeText(bytes);
   const content = text.trimStart();
   if (content === '') {
     throw new ImportError('The file is empty. Export it again.', INVALID_BACKUP_TITLE);
   }
-  if (JSON_START_PATTERN.test(content)) return parseBrewfatherJson(content);
+  await checkpoint();
+  if (JSON_START_PATTERN.test(content)) return parseBrewfatherJson(content, checkpoint);
   if (content.startsWith('<')) {
     assertNotOtherXmlFormat(content);
-    return parseBeerXml(content);
+    return parseBeerXml(content, checkpoint);
   }
-  return parseSpreadsheet(text);
+  return parseSpreadsheet(text, checkpoint);
 }

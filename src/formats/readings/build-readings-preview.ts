@@ -1,5 +1,6 @@
 import { temperatureCelsiusSchema } from '@/domain/batch';
 import { isLocalDateTime, type LocalDateTime, toLocalDateTime } from '@/domain/calendar-date';
+import type { Checkpoint } from '@/domain/checkpoint';
 import { formatCount } from '@/domain/format-figures';
 import { normalizeGravity } from '@/domain/gravity';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
@@ -78,10 +79,11 @@ function buildReading(
 }
 
 /** Sorts the readings by time, and reports those that are impossible, incomplete or repeated. */
-export function buildReadingsPreview(
+export async function buildReadingsPreview(
   sources: readonly SourceReading[],
   report: ImportReport,
-): ReadingsPreview {
+  checkpoint: Checkpoint,
+): Promise<ReadingsPreview> {
   const gravitySources = sources.filter(({ gravityText }) => gravityText !== '');
   const gravitylessCount = sources.length - gravitySources.length;
   if (gravitylessCount > 0) {
@@ -100,6 +102,7 @@ export function buildReadingsPreview(
   const hasOpenQuestion = report.questions.some(({ answer }) => answer === null);
   const readingsByKey = new Map<string, ImportedReading>();
   for (const source of hasOpenQuestion ? [] : gravitySources) {
+    await checkpoint();
     const reading = buildReading(source, resolveDate, report);
     if (typeof reading === 'string') report.addNotice('skippedRecord', source.position, reading);
     else if (readingsByKey.has(getReadingKey(reading)))

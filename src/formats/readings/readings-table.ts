@@ -1,3 +1,4 @@
+import { type Checkpoint, createCheckpoint, mapWithCheckpoint } from '@/domain/checkpoint';
 import { calculateMedian } from '@/domain/decimal';
 import { formatCount } from '@/domain/format-figures';
 import { convertPlatoToGravity } from '@/domain/gravity';
@@ -10,6 +11,7 @@ import type { PreviewBuilder } from '../external/import-types';
 import { parseDate } from '../external/parse-date';
 import { parseQuantity } from '../external/parse-quantity';
 import { matchPatterns, type PatternList } from '../external/vocabulary';
+import { parseGravityScale } from '../spreadsheet/cell-units';
 import {
   getCell,
   getSampleNumbers,
@@ -30,6 +32,11 @@ const TEMPERATURE_UNIT_PATTERNS: PatternList<TemperatureUnit> = [
 /** Between these medians a log is either a warm ferment in Celsius or a lager in Fahrenheit. */
 const MAX_CERTAIN_CELSIUS = 30;
 const MIN_CERTAIN_FAHRENHEIT = 45;
+/** A gravity in this range is neither SG nor SG × 1000. */
+const MIN_CERTAIN_PLATO = 1.5;
+const MAX_CERTAIN_PLATO = 30;
+/** Spread over the whole log, which can start or end with the hydrometer out of the wort. */
+const PLATO_SAMPLE_COUNT = 50;
 const MAX_SERIES_COUNT = 12;
 const ALL_SERIES = '*';
 
@@ -59,6 +66,16 @@ function resolveTemperatureUnit(
   return report.askQuestion(question, null) ?? 'celsius';
 }
 
+/** An iSpindel calls its column "Gravity" in either unit, and 1.1 is valid in both. */
+function isPlatoColumn(table: Table, column: TableColumn): boolean {
+  if (/plato|°\s?p\b/i.test(column.header)) return true;
+  if (parseGravityScale(column.header) === 'brix') return false;
+  const sampleStep = Math.ceil(table.rows.length / PLATO_SAMPLE_COUNT);
+  const rows = table.rows.filter((_, index) => index % sampleStep === 0);
+  const median = calculateMedian(getSampleNumbers({ ...table, rows }, column)) ?? 0;
+  return median >= MIN_CERTAIN_PLATO && median <= MAX_CERTAIN_PLATO;
+}
+
 /** 'RED', 'Red' and 'red.' name the same hydrometer. */
 function formatSeriesName(cell: string): string {
   return capitalize(cell.normalize('NFKC').toLowerCase().replace(/\.$/, ''));
@@ -82,22 +99,25 @@ function askSeries(seriesNames: readonly string[], report: ImportReport): string
   return answer === ALL_SERIES ? null : answer;
 }
 
-export function createReadingsPreviewBuilder(
+export async function createReadingsPreviewBuilder(
   table: Table,
   columns: ReadingColumns,
-): PreviewBuilder {
-  const isPlato = /plato|°\s?p\b/i.test(columns.gravity.header);
-  const rows = table.rows.map((row) => {
+  parseCheckpoint: Checkpoint,
+): Promise<PreviewBuilder> {
+  const isPlato = isPlatoColumn(table, columns.gravity);
+  const isUtc = /\butc\b/i.test(columns.time.header);
+  const rows = await mapWithCheckpoint(table.rows, parseCheckpoint, (row) => {
     const gravityText = getValueCell(row, columns.gravity);
     const gravity = parseQuantity(gravityText)?.value ?? null;
     const timeText = joinParts([getCell(row, columns.time), getCell(row, columns.timeOfDay)], ' ');
+    const time = parseDate(timeText);
     return {
       position: row.position,
       seriesName: joinParts(
         columns.series.map((column) => formatSeriesName(getCell(row, column))),
         ' · ',
       ),
-      time: parseDate(timeText),
+      time: isUtc && time?.time ? { ...time, utcOffset: time.utcOffset ?? 'Z' } : time,
       gravityText,
       gravity: isPlato && gravity !== null ? convertPlatoToGravity(gravity) : gravity,
       temperature: parseQuantity(getCell(row, columns.temperature))?.value ?? null,
@@ -106,7 +126,8 @@ export function createReadingsPreviewBuilder(
   });
   const seriesNames = [...new Set(rows.map(({ seriesName }) => seriesName))].filter(Boolean);
 
-  return (choices) => {
+  return async (choices, _context, signal) => {
+    const checkpoint = createCheckpoint(signal);
     const report = new ImportReport(choices.answers, table.notices);
     const seriesName = askSeries(seriesNames, report);
     const seriesRows =
@@ -124,13 +145,13 @@ export function createReadingsPreviewBuilder(
     const isFahrenheit =
       columns.temperature &&
       resolveTemperatureUnit(table, columns.temperature, report) === 'fahrenheit';
-    const sources = seriesRows.map((row) => ({
+    const sources = await mapWithCheckpoint(seriesRows, checkpoint, (row) => ({
       ...row,
       temperatureCelsius:
         isFahrenheit && row.temperature !== null
           ? convertFahrenheitToCelsius(row.temperature)
           : row.temperature,
     }));
-    return buildReadingsPreview(sources, report);
+    return buildReadingsPreview(sources, report, checkpoint);
   };
 }

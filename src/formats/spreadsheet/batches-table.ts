@@ -1,4 +1,5 @@
 import { idSchema } from '@/domain/batch';
+import { type Checkpoint, createCheckpoint, mapWithCheckpoint } from '@/domain/checkpoint';
 
 import { buildBatches } from '../external/build-batches';
 import { toSingleLine, truncateText } from '../external/clean-text';
@@ -20,7 +21,10 @@ import {
 import { getCell, getSampleValues, type Table, type TableRow } from './table';
 
 const DATE_FIELDS = ['brewDate', ...MILESTONE_FIELDS.map(([field]) => field)] as const;
-const SUMMARY_ROW_PATTERN = /^((grand |sub)?totals?|sum|averages?|avg|mean):?$/i;
+/** Matches 'Total', 'Total litres' and 'Total: 12', but not a beer called 'Total Eclipse'. */
+const SUMMARY_ROW_PATTERN =
+  /^((grand |sub)?totals?|sum|averages?|avg|mean|summe|gesamt|durchschnitt|mittelwert|totaal|gemiddelde?|totaux|moyenne)( (lit(re|er)s|gallons|volume|batches|brewed|abv)| ?[/&] ?av\w+)?( ?:.*)?$/i;
+const YEAR_PATTERN = /^20\d\d$/;
 /** Columns whose header would add nothing to their text. */
 const PLAIN_TEXT_TITLE_PATTERN = /^(notes?|comments?|observations?|remarks|recipe|tasting notes?)$/;
 const PREVIEW_SAMPLE_COUNT = 3;
@@ -35,6 +39,14 @@ function hashRow({ cells }: TableRow): string {
     return quantity && FORMAT_UNIT_PATTERN.test(quantity.unit) ? String(quantity.value) : cell;
   });
   return `csv:${hashRecord(values.sort().join('\n'))}`;
+}
+
+/** Returns why `row` is not a batch, or null when it can be one. */
+function findSkipReason({ cells }: TableRow): string | null {
+  const [firstCell = '', ...otherCells] = cells.filter(Boolean);
+  if (SUMMARY_ROW_PATTERN.test(firstCell)) return 'It is a total, not a batch.';
+  const isYearHeading = YEAR_PATTERN.test(firstCell) && otherCells.length === 0;
+  return isYearHeading ? 'It is a heading, not a batch.' : null;
 }
 
 function createCachedDateParser(): (cell: string) => ParsedDate | null {
@@ -62,13 +74,14 @@ function getTextColumns(
 }
 
 /** `isOwnExport` is true for a CSV that this app wrote. */
-export function createBatchesPreviewBuilder(
+export async function createBatchesPreviewBuilder(
   table: Table,
   guessedMapping: ColumnMapping,
   isOwnExport: boolean,
-): PreviewBuilder {
+  parseCheckpoint: Checkpoint,
+): Promise<PreviewBuilder> {
   const parseCachedDate = createCachedDateParser();
-  const rowHashes = table.rows.map(hashRow);
+  const rowHashes = await mapWithCheckpoint(table.rows, parseCheckpoint, hashRow);
   const previewColumns = table.columns.map((column) => ({
     header: column.header,
     sampleValues: [...new Set(getSampleValues(table, column))]
@@ -76,16 +89,22 @@ export function createBatchesPreviewBuilder(
       .map((value) => truncateText(toSingleLine(value), MAX_SAMPLE_LENGTH)),
   }));
 
-  function createRowFormat(
+  async function createRowFormat(
     mapping: ColumnMapping,
     { settings }: ImportContext,
     report: ImportReport,
-  ): RowFormat {
+    checkpoint: Checkpoint,
+  ): Promise<RowFormat> {
     const columns: FieldColumns = Object.fromEntries(
       table.columns.map((column) => [mapping[column.index], column]),
     );
-    const parsedDates = DATE_FIELDS.filter((field) => columns[field]).flatMap((field) =>
-      table.rows.map((row) => parseCachedDate(getCell(row, columns[field]))),
+    const dateCells = DATE_FIELDS.filter((field) => columns[field]).flatMap((field) =>
+      table.rows.map((row) => getCell(row, columns[field])),
+    );
+    const parsedDates = await mapWithCheckpoint(
+      [...new Set(dateCells)],
+      checkpoint,
+      parseCachedDate,
     );
     return {
       columns,
@@ -101,21 +120,23 @@ export function createBatchesPreviewBuilder(
     };
   }
 
-  return (choices, context) => {
+  return async (choices, context, signal) => {
+    const checkpoint = createCheckpoint(signal);
     const report = new ImportReport(choices.answers, table.notices);
     const mapping = choices.columnMapping ?? guessedMapping;
-    const format = createRowFormat(mapping, context, report);
+    const format = await createRowFormat(mapping, context, report, checkpoint);
     const numberKey = createKeyNumberer();
-    const sources = table.rows.flatMap((row, index) => {
+    const sources = await mapWithCheckpoint(table.rows, checkpoint, (row, index) => {
       const batchId = getCell(row, format.columns.batchId);
-      if (batchId === '' && SUMMARY_ROW_PATTERN.test(row.cells.find(Boolean) ?? '')) {
-        report.addNotice('skippedRecord', row.position, 'It is a total, not a batch.');
+      const skipReason = batchId === '' ? findSkipReason(row) : null;
+      if (skipReason) {
+        report.addNotice('skippedRecord', row.position, skipReason);
         return [];
       }
       const importKey = numberKey(idSchema.allows(batchId) ? batchId : (rowHashes[index] ?? ''));
       return [readBatchRow(row, importKey, format, context)];
     });
-    const batches = buildBatches(sources, context, report);
+    const batches = await buildBatches(sources.flat(), context, report, checkpoint);
     const { questions, notices } = report;
     return {
       kind: 'batches',

@@ -22,13 +22,19 @@ const NOT_A_NUMBER = rejectField('isn’t a number');
 const MAX_ABV_FRACTION = 0.2;
 const MAX_ATTENUATION_FRACTION = 1;
 
+/** Plato and Brix are both percentages of sugar by weight, and are often written as such. */
+function parseCellScale(unit: string, columnScale: GravityScale): GravityScale | null {
+  if (unit !== '%') return parseGravityScale(unit);
+  return columnScale === 'brix' ? 'brix' : 'plato';
+}
+
 export function parseGravityCell(
   cell: string,
   columnScale: GravityScale,
   field: 'og' | 'fg',
 ): FieldResult<number | null> {
   const quantity = parseQuantity(cell);
-  const cellScale = quantity?.unit ? parseGravityScale(quantity.unit) : null;
+  const cellScale = quantity?.unit ? parseCellScale(quantity.unit, columnScale) : null;
   if (!quantity || (quantity.unit && !cellScale)) return rejectField('isn’t a gravity');
   const { value } = quantity;
   if (value === 0) return acceptField(null);

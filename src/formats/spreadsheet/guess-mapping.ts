@@ -102,6 +102,12 @@ function findGravityPair(columns: readonly SampledColumn[]): SampledColumn[] {
     : [];
 }
 
+/** Whether `column` numbers the batches, as a "Batch" column of '#12' or 'B012' does. */
+function isBatchNumberColumn(column: SampledColumn): boolean {
+  const isBatchNumber: CellTest = (cell) => /^(\w+ )?\S*\d\S*$/.test(cell);
+  return /^(batch|sud)$/.test(column.title) && getPassingShare(column, isBatchNumber, 0) > 0.5;
+}
+
 /** Returns the mapping of a CSV that this app exported, or null for any other table. */
 export function findExportMapping({ columns }: Table): ColumnMapping | null {
   const fieldsByHeader = new Map(
@@ -138,6 +144,9 @@ export function guessMapping(table: Table): ColumnMapping {
 
   for (const column of freeColumns) {
     if (isEstimateHeader(column.header)) assign('recipe', column);
+  }
+  if (findColumnByHeader(freeColumns, 'recipeName', isName)) {
+    assign('observations', freeColumns.find(isBatchNumberColumn));
   }
   for (const [field, test] of Object.entries(CELL_TESTS) as [BatchField, CellTest][]) {
     assign(field, findColumnByHeader(freeColumns, field, test));

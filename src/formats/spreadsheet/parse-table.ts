@@ -1,13 +1,15 @@
 import Papa from 'papaparse';
 
+import { type Checkpoint, mapWithCheckpoint } from '@/domain/checkpoint';
 import { formatCount } from '@/domain/format-figures';
 
-import { cleanText, joinParts, toSingleLine, truncateText } from '../external/clean-text';
+import { cleanText } from '../external/clean-text';
 import { ImportError } from '../external/import-error';
 import { ImportReport } from '../external/import-report';
 import { parseDate } from '../external/parse-date';
 import { parseQuantity } from '../external/parse-quantity';
 import { unescapeFormula } from './cell-escaping';
+import { createNumberedHeader, MAX_HEADER_LENGTH, readHeader } from './read-header';
 import { type Table, type TableRow, toTitle } from './table';
 
 type TitlePredicate = (title: string) => boolean;
@@ -15,10 +17,7 @@ type TitlePredicate = (title: string) => boolean;
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_SEARCH_ROWS = 30;
 const MAX_HEADER_SEARCH_LENGTH = 100_000;
-const MAX_HEADER_LENGTH = 100;
 const MAX_COLUMN_COUNT = 1024;
-const UNIT_CELL_PATTERN =
-  /^[([]?(%|°? ?[cfp]|sg|plato|brix|l|ml|hl|lit(re|er)s?|gal(lons?)?|ibus?|srm|ebc|k?g|oz|lbs?|min|days?|units?|-|[dmy]+[-/.][dmy]+[-/.][dmy]+)?[)\]]?$/i;
 const DECIMAL_COMMA_PATTERN = /^-?\d+,\d+ ?%?$/;
 
 interface Layout {
@@ -90,12 +89,12 @@ function isDataRow(cells: readonly string[]): boolean {
   return cells.some((cell) => parseQuantity(cell)?.unit === '' || parseDate(cell) !== null);
 }
 
-function isUnitsRow(cells: readonly string[]): boolean {
-  return cells.some(Boolean) && cells.every((cell) => UNIT_CELL_PATTERN.test(cell));
-}
-
-/** Returns null when `rawText` has no row that could be a header. */
-export function parseTable(rawText: string, isKnownTitle: TitlePredicate): Table | null {
+/** Resolves to null when `rawText` has no row that could be a header. */
+export async function parseTable(
+  rawText: string,
+  isKnownTitle: TitlePredicate,
+  checkpoint: Checkpoint,
+): Promise<Table | null> {
   const text = cleanText(rawText);
   const layout = findLayout(text, isKnownTitle);
   if (!layout) return null;
@@ -104,23 +103,20 @@ export function parseTable(rawText: string, isKnownTitle: TitlePredicate): Table
       `A spreadsheet can have up to ${formatCount(MAX_COLUMN_COUNT, 'column')}.`,
     );
   }
+  await checkpoint();
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: getFullDelimiter(text, layout),
     newline: '\n',
   });
-  const allRows = data.map((cells) => cells.map((cell) => cleanCell(cell, layout.delimiter)));
+  const allRows = await mapWithCheckpoint(data, checkpoint, (cells) =>
+    cells.map((cell) => cleanCell(cell, layout.delimiter)),
+  );
 
   const firstCells = allRows[layout.rowIndex] ?? [];
   const hasHeader = layout.knownTitleCount > 1 || !isDataRow(firstCells);
-  let dataIndex = layout.rowIndex + (hasHeader ? 1 : 0);
-  const unitCells = isUnitsRow(allRows[dataIndex] ?? []) ? (allRows[dataIndex++] ?? []) : [];
-  const columns = firstCells.map((cell, index) => {
-    const unit = unitCells[index]?.replace(/[()[\]]|^-$/g, '');
-    const name =
-      (hasHeader && truncateText(toSingleLine(cell), MAX_HEADER_LENGTH)) || `Column ${index + 1}`;
-    const header = joinParts([name, unit ? `(${unit})` : ''], ' ');
-    return { index, header, title: toTitle(header) };
-  });
+  const { columns, dataIndex } = hasHeader
+    ? readHeader(allRows, layout.rowIndex)
+    : createNumberedHeader(allRows, layout.rowIndex);
 
   const report = new ImportReport({});
   const misquotedIndexes = new Set(

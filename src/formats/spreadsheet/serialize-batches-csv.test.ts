@@ -12,10 +12,10 @@ const serialize = (batches, settings = {}) =>
 const readRow = (fields, settings?) =>
   Papa.parse(serialize([buildBatch(fields)], settings), { header: true }).data[0];
 
-function expectRoundTrip(fields, settings?) {
+async function expectRoundTrip(fields, settings?) {
   const batch = buildBatch(fields);
   const { id, createdAt: _createdAt, updatedAt: _updatedAt, ...expectedFields } = batch;
-  expect(previewBatches(serialize([batch], settings))).toMatchObject({
+  expect(await previewBatches(serialize([batch], settings))).toMatchObject({
     batches: [{ ...expectedFields, importKey: id }],
     questions: [],
   });
@@ -54,8 +54,8 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=A1\nsecond line', ' =1', '\t1'])(
 
 test.each([{}, { units: 'us', gravityUnit: 'plato', colorUnit: 'ebc' }])(
   'importing gives the same fields back with settings %j',
-  (settings) => {
-    expectRoundTrip(
+  async (settings) => {
+    await expectRoundTrip(
       {
         name: '=Märzen, "the good one"',
         style: '6A marzen',
@@ -79,26 +79,28 @@ test.each([{}, { units: 'us', gravityUnit: 'plato', colorUnit: 'ebc' }])(
   },
 );
 
-test('a planned batch keeps its gravities and its date', () => {
-  expectRoundTrip({ status: 'planned', brewDate: '2027-02-01', og: 1.05 });
+test('a planned batch keeps its gravities and its date', async () => {
+  await expectRoundTrip({ status: 'planned', brewDate: '2027-02-01', og: 1.05 });
 });
 
-test('a batch with only a name and a size gains nothing', () => {
-  expectRoundTrip({ name: '1664', status: 'planned', brewDate: null });
+test('a batch with only a name and a size gains nothing', async () => {
+  await expectRoundTrip({ name: '1664', status: 'planned', brewDate: null });
 });
 
-test('any text comes back unchanged', () => {
+test('any text comes back unchanged', async () => {
   const unit = fc.constantFrom(...'=+-@\'",;| \n\tab1é🍺');
   const text = fc.string({ unit, maxLength: 12 }).map((value) => value.trim());
-  const property = fc.property(text, text, (recipe, observations) =>
+  const property = fc.asyncProperty(text, text, (recipe, observations) =>
     expectRoundTrip({ recipe, observations }),
   );
-  fc.assert(property, { seed: 20_270_111, numRuns: 200 });
+  await fc.assert(property, { seed: 20_270_111, numRuns: 200 });
 });
 
-test('the bottling day comes back as a done milestone', () => {
+test('the bottling day comes back as a done milestone', async () => {
   const milestones = [buildMilestone({ done: true, doneDate: '2027-01-10' })];
-  const { batches } = previewBatches(serialize([buildBatch({ status: 'complete', milestones })]));
+  const { batches } = await previewBatches(
+    serialize([buildBatch({ status: 'complete', milestones })]),
+  );
   expect(batches[0].milestones).toMatchObject([
     { kind: 'bottle', done: true, doneDate: '2027-01-10' },
   ]);

@@ -26,10 +26,14 @@ export interface Table {
 
 const MAX_SAMPLE_COUNT = 50;
 /** What people and formulas write for "no value". */
-const BLANK_VALUE_PATTERN = /^(n\/?a|nan|null|none|tb[dc]|[-–—?]+|#[\w/]+[!?]?)$/i;
+const BLANK_VALUE_PATTERN = /^(n\/?a|nan|null|none|tb[dc]|[-–—?]+|#n\/?[abdv]|#[\w/]+[!?])$/i;
+
+/** 'Vol.-%' and '% vol' would otherwise be reduced to 'vol', which is a batch size. */
+const PERCENT_BY_VOLUME_PATTERN = /%\s*vol\b|\bvol[-.\s(]*%/i;
 
 export function toTitle(header: string): string {
-  return toWords(header.replace(/[([（].*?[)\]）]/g, ' ')) || toWords(header);
+  const text = header.replace(PERCENT_BY_VOLUME_PATTERN, ' abv');
+  return toWords(text.replace(/[([（].*?[)\]）]/g, ' ')) || toWords(text);
 }
 
 export function getCell(row: TableRow, column: TableColumn | undefined): string {

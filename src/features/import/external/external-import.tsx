@@ -30,8 +30,8 @@ export function ExternalImport({ file, ...previewProps }: ExternalImportProps): 
   const { displayName, onChooseAnother } = previewProps;
 
   useEffect(() => {
-    start('Reading the file', async () => {
-      const previewBuilder = await readExternalFile(store, file);
+    start('Reading the file', async ({ signal }) => {
+      const previewBuilder = await readExternalFile(store, file, signal);
       setBuildPreview(() => previewBuilder);
     });
   }, [start, store, file]);

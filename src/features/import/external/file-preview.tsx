@@ -1,14 +1,15 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { goBack } from '@/components/navigation';
 import { TaskProgress } from '@/components/task-progress';
 import { useCancelableTask } from '@/components/use-cancelable-task';
 import { DEFAULT_CHOICES, type PreviewBuilder } from '@/formats/external/import-types';
-import { useSettings, useToday } from '@/store/hooks';
 
 import { ImportFailure } from '../import-failure';
 import { BatchesPreview } from './batches-preview';
 import type { PreviewSession } from './preview-session';
 import { ReadingsPreview } from './readings-preview';
+import { usePreview } from './use-preview';
 
 interface FilePreviewProps {
   buildPreview: PreviewBuilder;
@@ -24,17 +25,10 @@ export function FilePreview({
   onImported,
   onChooseAnother,
 }: FilePreviewProps): ReactNode {
-  const settings = useSettings();
-  const today = useToday();
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const [batchId, setBatchId] = useState<string | null>(null);
   const { status, start, cancel, failure, dismissFailure } = useCancelableTask();
-  // A tap is drawn at once; the preview of a large file follows.
-  const previewChoices = useDeferredValue(choices);
-  const preview = useMemo(
-    () => buildPreview(previewChoices, { today, settings }),
-    [buildPreview, previewChoices, today, settings],
-  );
+  const builtPreview = usePreview(buildPreview, choices);
 
   if (failure) {
     return (
@@ -49,11 +43,17 @@ export function FilePreview({
     const message = 'Your log doesn’t change until the import finishes.';
     return <TaskProgress {...status} message={message} onCancel={cancel} />;
   }
+  if (!builtPreview) {
+    return (
+      <TaskProgress title="Reading the file" fraction={0} message={displayName} onCancel={goBack} />
+    );
+  }
 
+  const { preview } = builtPreview;
   const session: PreviewSession = {
     displayName,
     choices,
-    isUpdating: previewChoices !== choices,
+    isUpdating: builtPreview.choices !== choices,
     onChoicesChange: setChoices,
     onChooseAnother,
     startImport: (write) => start('Importing', async (options) => onImported(await write(options))),
