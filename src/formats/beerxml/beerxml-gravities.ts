@@ -55,10 +55,12 @@ function isWithin(tolerance: number, first: number | null, second: number | null
   return first !== null && second !== null && Math.abs(first - second) < tolerance;
 }
 
+/** An estimate that is out of range, or the placeholder 1, is no evidence of a measurement. */
 function differsFromEstimate(gravity: number | null, estimate: number | null): boolean {
   return (
     gravitySchema.allows(gravity) &&
-    estimate !== null &&
+    gravitySchema.allows(estimate) &&
+    estimate !== 1 &&
     !isWithin(ESTIMATE_TOLERANCE, gravity, estimate)
   );
 }

@@ -188,3 +188,20 @@ test('a figure that is not a number moves to the observations', async () => {
     observations: 'IBU: plenty',
   });
 });
+
+test.each(['12.4', '1.000'])(
+  'the unusable estimate %s does not make OG a measurement',
+  async (text) => {
+    expect((await readBatch(`<OG>1.050</OG><EST_OG>${text}</EST_OG>`)).og).toBeNull();
+  },
+);
+
+test.each(['Keep <20 C', '<![CDATA[Keep <20 C]]>'])(
+  'the notes %s lose no text and no later tag',
+  async (notes) => {
+    expect(await readBatch(`<NOTES>${notes}</NOTES><BATCH_SIZE>23</BATCH_SIZE>`)).toMatchObject({
+      observations: 'Keep <20 C',
+      batchSize: 23,
+    });
+  },
+);

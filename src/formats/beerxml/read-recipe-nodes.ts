@@ -8,6 +8,8 @@ const MAX_NESTING_DEPTH = 100;
 const TEXT_KEY = '#text';
 /** Recipe tags that hold a value. A value tag has children only when it was never closed. */
 const VALUE_TAG_PATTERN = /^(EST_\w+|OG|FG|ABV|IBU|DATE|NOTES|TASTE_\w+)$/;
+/** As in 'keep <20 C'. The parser would take it for a tag, and lose the text and tags after it. */
+const UNESCAPED_LESS_THAN_PATTERN = /<(?=[\s\d.=<-])/g;
 
 const parser = new XMLParser({
   ignoreDeclaration: true,
@@ -27,7 +29,7 @@ function parseDocument(text: string): SourceNode {
     throw new ImportError('It defines XML entities, which BeerXML never needs. Export it again.');
   }
   try {
-    return parser.parse(text) as SourceNode;
+    return parser.parse(text.replace(UNESCAPED_LESS_THAN_PATTERN, '&lt;')) as SourceNode;
   } catch (cause) {
     const message = `Its XML is damaged, cut short, or nested more than ${MAX_NESTING_DEPTH} levels deep. Export it again.`;
     throw new ImportError(message, undefined, { cause });
