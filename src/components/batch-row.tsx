@@ -18,11 +18,11 @@ interface BatchRowProps {
   children?: ReactNode;
 }
 
-/** A batch in a list to choose from. The date comes first, because duplicates share the rest. */
+/** A batch in a list to choose from. */
 export function BatchRow({ batch, actionLabel, onPress, children }: BatchRowProps): ReactNode {
   const { formatDate } = useDateFormatter();
   const date = batch.brewDate ? formatDate(batch.brewDate, 'shortWithYear') : 'No brew date';
-  const detail = batch.style ? `${date} · ${batch.style}` : date;
+  const detail = batch.style ? `${batch.style} · ${date}` : date;
   return (
     <Touchable
       aria-label={actionLabel && `${actionLabel} ${batch.name}, ${detail}`}
@@ -34,7 +34,7 @@ export function BatchRow({ batch, actionLabel, onPress, children }: BatchRowProp
         <Text variant="cardTitle" numberOfLines={2}>
           {batch.name}
         </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={1}>
+        <Text variant="secondary" color="textMuted" numberOfLines={2}>
           {detail}
         </Text>
       </View>

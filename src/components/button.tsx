@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/theme';
@@ -15,6 +15,9 @@ const LABEL_COLORS = {
   link: 'accent',
   dangerLink: 'danger',
 } satisfies Record<string, TextColor>;
+
+/** The `maxFontSizeMultiplier` of button labels. A bar lowers it, because it cannot wrap. */
+export const ButtonFontScaleLimit = createContext(2);
 
 interface ButtonProps {
   label: string;
@@ -45,6 +48,8 @@ export function Button({
   const styles = useStyles();
   const labelColor = LABEL_COLORS[variant];
   const iconColor = useTheme().colors[labelColor];
+  const maxFontScale = use(ButtonFontScaleLimit);
+  const isInlineLink = variant === 'link' && isCompact;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -59,7 +64,8 @@ export function Button({
         variant={isCompact ? 'secondary' : 'body'}
         color={labelColor}
         isBold
-        isCentered
+        isCentered={!isInlineLink}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/theme';
 
+import { ButtonFontScaleLimit } from './button';
 import { IconButton } from './icon-button';
 import { goBack } from './navigation';
 import { Text } from './text';
@@ -28,6 +29,7 @@ interface TopBarProps {
 }
 
 const MIN_ACTIONS_WIDTH = 56;
+const MAX_FONT_SCALE = 1.3;
 
 /** The bar of a pushed screen or a sheet. The title is centred on the screen where it fits. */
 export function TopBar({
@@ -38,35 +40,37 @@ export function TopBar({
   const [leadingWidth, setLeadingWidth] = useState(MIN_ACTIONS_WIDTH);
   const [trailingWidth, setTrailingWidth] = useState(MIN_ACTIONS_WIDTH);
   return (
-    <View style={styles.bar}>
-      <View
-        style={styles.actions}
-        onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}
-      >
-        {leading}
+    <ButtonFontScaleLimit value={MAX_FONT_SCALE}>
+      <View style={styles.bar}>
+        <View
+          style={styles.actions}
+          onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}
+        >
+          {leading}
+        </View>
+        <View style={[styles.middle, leadingWidth > trailingWidth && styles.reversed]}>
+          {/* Pads the narrower side, using only the space that the title leaves. */}
+          <View style={[styles.spacer, { maxWidth: Math.abs(leadingWidth - trailingWidth) }]} />
+          {title ? (
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        <View
+          style={[styles.actions, styles.trailingActions]}
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
+        </View>
       </View>
-      <View style={[styles.middle, leadingWidth > trailingWidth && styles.reversed]}>
-        {/* Pads the narrower side, using only the space that the title leaves. */}
-        <View style={[styles.spacer, { maxWidth: Math.abs(leadingWidth - trailingWidth) }]} />
-        {title ? (
-          <Text
-            variant="title"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        ) : null}
-      </View>
-      <View
-        style={[styles.actions, styles.trailingActions]}
-        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
-      >
-        {trailing}
-      </View>
-    </View>
+    </ButtonFontScaleLimit>
   );
 }
 

@@ -64,5 +64,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   body: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  action: {
+    alignSelf: 'flex-start',
+    paddingVertical: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
 }));

@@ -58,7 +58,7 @@ export function Row({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
   content: { gap: spacing.md },
 });

@@ -61,6 +61,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },

@@ -67,7 +67,9 @@ export function TastingNotesSection({ batch }: { batch: Batch }): ReactNode {
       {notes.length === 0 ? (
         <Card>
           <Text variant="secondary" color="textMuted">
-            When you pour the first glass, rate it and note what you’d change.
+            {batch.status === 'dumped'
+              ? 'If you tasted it, note what went wrong.'
+              : 'When you pour the first glass, rate it and note what you’d change.'}
           </Text>
         </Card>
       ) : null}

@@ -42,7 +42,7 @@ export function PlanCard({ mode, plan, ...selection }: PlanCardProps): ReactNode
             <Text variant="title" color={count > 0 ? color : 'textMuted'} isCentered>
               {count}
             </Text>
-            <Text variant="caption" color="textMuted" isCentered>
+            <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
           </View>
