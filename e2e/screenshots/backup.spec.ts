@@ -5,7 +5,7 @@ import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
 import { expect, test } from '../support/test';
 
-const SETTINGS_OPTIONS = { height: 1050 };
+const SETTINGS_OPTIONS = { height: 1300 };
 const LARGE_TEXT_OPTIONS = { isSmallPhone: true, textScale: 2 };
 
 /** Replaces the content of the latest backup in the browser stand-in with its first half. */
@@ -52,7 +52,7 @@ for (const [backup, name] of [
     await expect(page.getByText(/^Backup failed ·/)).toBeVisible();
     await captureScreen(page, name, SETTINGS_OPTIONS);
     if (backup !== 'notChosen') return;
-    await captureScreen(page, 'backup-large-text', { ...LARGE_TEXT_OPTIONS, height: 1900 });
+    await captureScreen(page, 'backup-large-text', { ...LARGE_TEXT_OPTIONS, height: 2800 });
   });
 }
 

@@ -10,7 +10,7 @@ test('full form', async ({ page }) => {
 });
 
 test('guided steps', async ({ page }) => {
-  await openApp(page, '/batches/new', { seed: 'demo', guided: '1' });
+  await openApp(page, '/batches/new?guided=1', { seed: 'demo' });
   await page.getByLabel('Name', { exact: true }).fill('Garden Pale');
   await page.getByRole('button', { name: /^Style,/ }).click();
   await captureScreen(page, 'form-style-picker');
@@ -46,4 +46,15 @@ test('failed save', async ({ page }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText(/Couldn’t save/)).toBeVisible();
   await captureScreen(page, 'form-save-failed');
+});
+
+test('an error on an earlier guided step', async ({ page }) => {
+  await openApp(page, '/batches/new?guided=1');
+  await page.getByLabel('Name', { exact: true }).fill('Garden Pale');
+  await page.getByRole('tab', { name: 'Gravities' }).click();
+  await page.getByLabel('Expected attenuation').fill('750');
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByLabel('Expected attenuation')).toBeFocused();
+  await captureScreen(page, 'form-guided-error');
 });

@@ -37,3 +37,17 @@ test('reminders before permission is requested', async ({ page }) => {
   await page.getByRole('button', { name: /^Time of day/ }).click();
   await captureScreen(page, 'reminders-hour');
 });
+
+test('reminders that could not be scheduled', async ({ page }) => {
+  // The browser's stand-in schedules a reminder by writing to the object store 'requests'.
+  await page.addInitScript(() => {
+    const put = IDBObjectStore.prototype.put;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (this.name === 'requests') throw new Error('Simulated scheduling failure');
+      return put.call(this, value, key);
+    };
+  });
+  await openApp(page, '/settings', { seed: 'demo', notifications: 'granted' });
+  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reminders-failed');
+});

@@ -71,6 +71,18 @@ test('import', async ({ page }) => {
   await captureScreen(page, 'import-result');
 });
 
+test('import progress', async ({ page }) => {
+  await openApp(page, '/export', { seed: 'demo' });
+  const backupText = await downloadExport(page);
+  await openApp(page, '/import');
+  await chooseImportFile(page, backupText);
+  await expect(page.getByRole('button', { name: 'Merge into my log' })).toBeVisible();
+  await suspendFileReads(page);
+  await page.getByRole('button', { name: 'Merge into my log' }).click();
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible();
+  await captureScreen(page, 'import-progress');
+});
+
 test('import of an unusable file', async ({ page }) => {
   await openApp(page, '/import');
   await chooseImportFile(page, '{"schemaVersion":1,"batches":[');
