@@ -44,3 +44,9 @@ test('the app makes no network request of its own', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Status, Conditioning' })).toBeVisible();
   expect(requestUrls).toEqual([]);
 });
+
+test('a screen that keeps throwing can be left', async ({ page }) => {
+  await openApp(page, '/batches/citra-pale', { seed: 'demo', crash: 'menu' });
+  await page.getByRole('button', { name: 'Go to batches' }).click();
+  await expect(page.getByRole('heading', { name: 'Batches' })).toBeVisible();
+});

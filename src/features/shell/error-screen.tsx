@@ -1,17 +1,18 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen, ScreenScrollView } from '@/components/screen';
-import { useAction } from '@/components/use-action';
-import { useStore } from '@/store/hooks';
-import { shareRawStorage } from '@/store/raw-export';
 
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const store = useStore();
-  const runAction = useAction();
+import { RawExportButton } from './raw-export-button';
+
+/** Replaces the whole app when the root layout throws. */
+export function ErrorScreen({
+  retry,
+  children,
+}: ErrorBoundaryProps & { children?: ReactNode }): ReactNode {
   return (
     <Screen>
       <ScreenScrollView>
@@ -21,13 +22,19 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
           message="This screen couldn’t be shown. Everything you saved is still on your phone."
         >
           <Button label="Try again" onPress={() => void retry()} />
-          <Button
-            variant="link"
-            label="Export the raw data"
-            onPress={() => runAction(() => shareRawStorage(store), 'Couldn’t export the data')}
-          />
+          {children}
+          <RawExportButton />
         </EmptyState>
       </ScreenScrollView>
     </Screen>
+  );
+}
+
+/** Replaces one screen that throws. The navigator is still mounted, so the brewer can leave. */
+export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <ErrorScreen {...props}>
+      <Button variant="secondary" label="Go to batches" onPress={() => router.dismissTo('/')} />
+    </ErrorScreen>
   );
 }

@@ -8,7 +8,8 @@ import { Screen, ScreenScrollView } from '@/components/screen';
 import { useAction } from '@/components/use-action';
 import { useStore } from '@/store/hooks';
 import { loadLog, recoverLog } from '@/store/load-log';
-import { shareRawStorage } from '@/store/raw-export';
+
+import { RawExportButton } from './raw-export-button';
 
 const EXPLANATIONS = {
   readFailed: {
@@ -63,11 +64,7 @@ export function RecoveryScreen({
               onPress={() => runAction(confirmRecovery, 'Couldn’t recover the log')}
             />
           ) : null}
-          <Button
-            variant="link"
-            label="Export the raw data"
-            onPress={() => runAction(() => shareRawStorage(store), 'Couldn’t export the data')}
-          />
+          <RawExportButton />
         </EmptyState>
       </ScreenScrollView>
     </Screen>

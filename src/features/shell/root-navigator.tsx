@@ -13,6 +13,7 @@ import { useStore, useStoreState } from '@/store/hooks';
 import { radius } from '@/theme/theme';
 import { useTheme } from '@/theme/use-theme';
 
+import { RouteErrorScreen } from './error-screen';
 import { RecoveryScreen } from './recovery-screen';
 
 const MODAL_OPTIONS: NativeStackNavigationOptions = {
@@ -65,6 +66,7 @@ export function RootNavigator({ backgroundTasks }: { backgroundTasks: ReactNode 
   return (
     <ThemeProvider value={navigationTheme}>
       <Stack
+        unstable_screenErrorBoundary={RouteErrorScreen}
         screenOptions={({ route }) => ({
           headerShown: false,
           ...getPresentationOptions(route.name),
