@@ -1,6 +1,7 @@
 import type { Batch, Milestone } from './batch';
 import type { CalendarDate } from './calendar-date';
 import { getMilestoneLabel, MILESTONE_KIND_LABELS } from './labels';
+import { isOverdueMilestone } from './milestone-timing';
 import {
   getMilestoneDate,
   isPackagingKind,
@@ -77,8 +78,8 @@ export function compareEvents(first: CalendarEvent, second: CalendarEvent): numb
   );
 }
 
-export function isOverdueEvent({ milestone, date }: CalendarEvent, today: CalendarDate): boolean {
-  return milestone !== null && !milestone.done && date < today;
+export function isOverdueEvent({ milestone }: CalendarEvent, today: CalendarDate): boolean {
+  return milestone !== null && !milestone.done && isOverdueMilestone(milestone, today);
 }
 
 /** Latest first: in a neglected log, the recent milestones are the ones that still matter. */

@@ -1,7 +1,7 @@
 import type { Batch, Milestone } from '@/domain/batch';
 import { type CalendarDate, countDaysBetween } from '@/domain/calendar-date';
 import { formatCount } from '@/domain/format-figures';
-import { isPendingMilestone, shiftUndoneMilestones } from '@/domain/milestones';
+import { isVisibleMilestone, shiftUndoneMilestones } from '@/domain/milestones';
 import { upsertRecord } from '@/domain/records';
 
 import type { Store } from './store';
@@ -21,7 +21,8 @@ export async function offerMilestoneShift(
     return milestones;
   const movableMilestones = milestones.filter(
     (milestone) =>
-      isPendingMilestone(milestone, batch) &&
+      !milestone.done &&
+      isVisibleMilestone(milestone) &&
       batch.milestones.some(
         ({ id, dueDate }) => id === milestone.id && dueDate === milestone.dueDate,
       ),

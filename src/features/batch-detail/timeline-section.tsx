@@ -9,7 +9,7 @@ import { Section } from '@/components/section';
 import { useAction } from '@/components/use-action';
 import type { Batch, Milestone, Status } from '@/domain/batch';
 import { getMilestoneLabel, MILESTONE_KIND_LABELS } from '@/domain/labels';
-import { formatDueTiming } from '@/domain/milestone-timing';
+import { formatDueTiming, isOverdueMilestone } from '@/domain/milestone-timing';
 import {
   getMilestoneDate,
   isPendingMilestone,
@@ -70,9 +70,9 @@ function MilestoneRow({ batch, milestone, ...position }: MilestoneRowProps): Rea
       kind={milestone.kind}
       label={getMilestoneLabel(milestone)}
       dateText={dates.formatDay(date)}
-      timingText={isPending ? capitalize(formatDueTiming(date, today, dates)) : dayText}
+      timingText={isPending ? capitalize(formatDueTiming(milestone, today, dates)) : dayText}
       isDone={milestone.done}
-      isOverdue={isPending && date < today}
+      isOverdue={isPending && isOverdueMilestone(milestone, today)}
       onEdit={() => openSheet('milestone', { batchId, milestoneId: milestone.id })}
       onToggle={() => runAction(() => tickMilestone(store, batchId, milestone.id, !milestone.done))}
       {...position}

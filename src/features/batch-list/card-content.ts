@@ -5,7 +5,7 @@ import { calculateFermentationProgress } from '@/domain/expected-gravity';
 import type { DateFormatter } from '@/domain/format-dates';
 import { formatAbv, formatGravity } from '@/domain/format-figures';
 import { getMilestoneLabel, METHOD_LABELS } from '@/domain/labels';
-import { formatDueTiming } from '@/domain/milestone-timing';
+import { formatDueTiming, isOverdueMilestone } from '@/domain/milestone-timing';
 import { findNextMilestone } from '@/domain/milestones';
 import type { GravityUnit } from '@/domain/settings';
 import { getDayNumber, getEffectiveStatus, isActiveStatus } from '@/domain/status';
@@ -58,8 +58,8 @@ function getNextStep(batch: Batch, { today, dates }: CardContext): NextStep | nu
   return {
     kind: milestone.kind,
     label: getMilestoneLabel(milestone),
-    timing: formatDueTiming(milestone.dueDate, today, dates),
-    isOverdue: milestone.dueDate < today,
+    timing: formatDueTiming(milestone, today, dates),
+    isOverdue: isOverdueMilestone(milestone, today),
   };
 }
 

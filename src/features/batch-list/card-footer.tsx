@@ -38,7 +38,7 @@ interface CardFooterProps {
 /** Fermentation progress, the next milestone and the shortcut for logging a reading. */
 export function CardFooter({ batch, content, isSelecting }: CardFooterProps): ReactNode {
   const { progress, nextStep, status } = content;
-  const canAddReading = status === 'fermenting';
+  const canAddReading = status === 'brewing' || status === 'fermenting';
   if (progress === null && nextStep === null && !canAddReading) return null;
   return (
     <View style={styles.footer}>

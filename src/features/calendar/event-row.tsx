@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckCircle } from '@/components/check-circle';
@@ -89,7 +89,11 @@ interface EventRowProps {
   onOpen: (batchId: string) => void;
 }
 
-export function EventRow({ event, shouldShowDate, onOpen }: EventRowProps): ReactNode {
+export const EventRow = memo(function EventRow({
+  event,
+  shouldShowDate,
+  onOpen,
+}: EventRowProps): ReactNode {
   const theme = useTheme();
   const today = useToday();
   const formatter = useDateFormatter();
@@ -98,7 +102,7 @@ export function EventRow({ event, shouldShowDate, onOpen }: EventRowProps): Reac
   const isOverdue = isOverdueEvent(event, today);
 
   function getTiming(): string | null {
-    if (isOverdue) return formatDueTiming(date, today, formatter);
+    if (isOverdue && milestone) return formatDueTiming(milestone, today, formatter);
     return shouldShowDate ? formatEventDate(date, today, formatter) : formatDayNumber(event);
   }
   const timing = getTiming();
@@ -134,7 +138,7 @@ export function EventRow({ event, shouldShowDate, onOpen }: EventRowProps): Reac
       {milestone ? <MilestoneCheckbox event={event} milestone={milestone} color={color} /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
