@@ -108,6 +108,10 @@ describe('Android', () => {
     assertIncludes('android/gradle.properties', '\nAsyncStorage_db_size_in_MB=256');
   });
 
+  test('does not mirror the layout', () => {
+    assertIncludes(MAIN_MANIFEST, 'android:supportsRtl="false"');
+  });
+
   test('enables Auto Backup with rules in both formats', () => {
     assertIncludes(MAIN_MANIFEST, 'android:allowBackup="true"');
     assertIncludes(MAIN_MANIFEST, 'android:fullBackupContent="@xml/backup_rules"');

@@ -21,5 +21,5 @@ export function parseBatchIds(parameter: string): string[] {
 
 /** With one id, the screen offers batches to compare it with. */
 export function openComparison(batchIds: readonly string[]): void {
-  router.push({ pathname: '/compare', params: { ids: serializeBatchIds(batchIds) } });
+  router.navigate({ pathname: '/compare', params: { ids: serializeBatchIds(batchIds) } });
 }

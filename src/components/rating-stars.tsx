@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { mixColors } from '@/theme/color';
 import { useTheme } from '@/theme/use-theme';
 
 const STAR_BOX = 24;
@@ -33,7 +34,7 @@ export const RatingStars = memo(function RatingStars({
   const stride = STAR_BOX + gap / scale;
   const boxWidth = stride * (STAR_COUNT - 1) + STAR_BOX;
   const layers = [
-    { starCount: STAR_COUNT, color: colors.border },
+    { starCount: STAR_COUNT, color: mixColors(colors.border, colors.textMuted, 0.25) },
     { starCount: Math.round(rating * 2) / 2, color: colors.star },
   ];
   return (

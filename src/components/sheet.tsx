@@ -1,5 +1,5 @@
 import { BottomSheet } from '@expo/ui/community/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/theme';
@@ -34,6 +34,11 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * 0.85;
+  // A screen can have several sheets, and each mounts a native host view.
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
+
   return (
     <BottomSheet
       index={isOpen ? 0 : -1}

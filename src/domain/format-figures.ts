@@ -6,6 +6,9 @@ import { convertCelsiusToFahrenheit, convertSrmToEbc, convertVolume, getSizeUnit
 
 export const MISSING_VALUE = '—';
 
+/** `toLocaleString` would construct an `Intl.NumberFormat` on every call. */
+const THOUSANDS_PATTERN = /\B(?=(\d{3})+$)/g;
+
 /** '1.048' or '12.0', without a unit: for input fields, axes and ranges. */
 export function formatGravityNumber(gravity: number, unit: GravityUnit): string {
   return unit === 'sg'
@@ -54,9 +57,14 @@ export function formatColor(colorSrm: number, unit: ColorUnit): string {
   return `${formatColorNumber(colorSrm, unit)} ${unit.toUpperCase()}`;
 }
 
+/** '1,200'. */
+export function formatInteger(value: number): string {
+  return String(Math.round(value)).replace(THOUSANDS_PATTERN, ',');
+}
+
 /** '1 batch', '1,200 batches'. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatBatchCount(batchCount: number): string {

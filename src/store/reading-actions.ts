@@ -1,6 +1,5 @@
 import type { Batch, Reading } from '@/domain/batch';
 import { addGravityCheck, applyReading, applyReadingAsFg } from '@/domain/fermentation';
-import { removeRecord } from '@/domain/records';
 
 import { updateBatch } from './batch-actions';
 import type { Store } from './store';
@@ -17,13 +16,6 @@ export function saveReading(
     if (!isFinalGravity) return nextBatch;
     return applyReadingAsFg(nextBatch, reading, store.state.settings.gravityUnit);
   });
-}
-
-export function deleteReading(store: Store, batchId: string, readingId: string): Promise<Batch> {
-  return updateBatch(store, batchId, (batch) => ({
-    ...batch,
-    readings: removeRecord(batch.readings, readingId),
-  }));
 }
 
 export function setFgFromReading(store: Store, batchId: string, reading: Reading): Promise<Batch> {

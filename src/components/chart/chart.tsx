@@ -64,7 +64,11 @@ function Drawing({ option, width, height, onSelect }: DrawingProps): ReactNode {
 
   // Also depends on everything that recreates the chart above.
   useEffect(() => {
-    chartRef.current?.setOption({ ...BASE_OPTION, ...option }, { notMerge: true });
+    // Each chart is laid out in a task of its own, so that none delays the frame that mounts it.
+    const timer = setTimeout(() => {
+      chartRef.current?.setOption({ ...BASE_OPTION, ...option }, { notMerge: true });
+    });
+    return () => clearTimeout(timer);
   }, [library, width, height, option]);
 
   if (library instanceof Error) {

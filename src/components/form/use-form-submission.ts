@@ -34,8 +34,8 @@ interface Submission {
 }
 
 /** TalkBack reads a displayed error through `aria-live`, which iOS ignores. */
-function announceError(message: unknown): void {
-  if (Platform.OS === 'ios' && typeof message === 'string') {
+function announceError(message: string | undefined): void {
+  if (Platform.OS === 'ios' && message) {
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }
 }
@@ -77,23 +77,25 @@ export function useFormSubmission<Values extends FieldValues, Parsed, Result>({
     onCommitted(value);
   }
 
+  function showErrors(messages: Record<string, string>): void {
+    haptics.play('error');
+    announceError(Object.values(messages)[0]);
+    onInvalid?.(Object.keys(messages));
+    // Displays every message, focuses the first invalid field, and revalidates on each change.
+    void form.handleSubmit(() => undefined)();
+  }
+
   function submit(): void {
-    void form.handleSubmit(
-      (parsed) =>
-        commit(
-          () => save(parsed),
-          'Couldn’t save. Nothing you entered is lost.',
-          (result) => {
-            toasts.showSuccess(savedMessage);
-            onSaved(result);
-          },
-        ),
-      (errors) => {
-        haptics.play('error');
-        announceError(Object.values(errors)[0]?.message);
-        onInvalid?.(Object.keys(errors));
+    const parsed = form.parseValues();
+    if (!parsed.isValid) return showErrors(parsed.messages);
+    void commit(
+      () => save(parsed.value),
+      'Couldn’t save. Nothing you entered is lost.',
+      (result) => {
+        toasts.showSuccess(savedMessage);
+        onSaved(result);
       },
-    )();
+    );
   }
 
   async function confirmDeletion({ question, perform }: Deletion): Promise<void> {

@@ -1,3 +1,4 @@
+import { useEffect, useMemo, useRef } from 'react';
 import {
   type Control,
   type DefaultValues,
@@ -9,7 +10,13 @@ import {
 
 import type { FormResult } from '@/domain/field-parsers';
 
-export type ParsedForm<Values extends FieldValues, Parsed> = UseFormReturn<Values, unknown, Parsed>;
+export interface ParsedForm<Values extends FieldValues, Parsed> extends Omit<
+  UseFormReturn<Values, unknown, Parsed>,
+  'formState'
+> {
+  /** Parses the current values without displaying errors, and so without rendering any field. */
+  parseValues: () => FormResult<Parsed>;
+}
 export type FormControl<Values extends FieldValues, Parsed> = Control<Values, unknown, Parsed>;
 
 /**
@@ -20,7 +27,7 @@ export function useParsedForm<Values extends FieldValues, Parsed>(
   defaultValues: Values,
   parse: (values: Values) => FormResult<Parsed>,
 ): ParsedForm<Values, Parsed> {
-  return useForm<Values, unknown, Parsed>({
+  const form = useForm<Values, unknown, Parsed>({
     defaultValues: defaultValues as DefaultValues<Values>,
     mode: 'onTouched',
     resolver: (values) => {
@@ -33,4 +40,13 @@ export function useParsedForm<Values extends FieldValues, Parsed>(
       return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
     },
   });
+
+  const latestParse = useRef(parse);
+  useEffect(() => {
+    latestParse.current = parse;
+  });
+  return useMemo(
+    () => ({ ...form, parseValues: () => latestParse.current(form.getValues()) }),
+    [form],
+  );
 }

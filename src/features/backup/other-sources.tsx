@@ -14,7 +14,11 @@ export function OtherSources({ onChangeDirectory }: OtherSourcesProps): ReactNod
   const { backupStorage } = useServices();
   return (
     <>
-      <Button variant="link" label="Restore from a file" onPress={() => router.push('/import')} />
+      <Button
+        variant="link"
+        label="Restore from a file"
+        onPress={() => router.navigate('/import')}
+      />
       {onChangeDirectory && backupStorage.chooseDestination ? (
         <Button variant="link" label="Change backup folder" onPress={onChangeDirectory} />
       ) : null}

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 
 import { BatchRoute } from '@/components/batch-route';
+import { Deferred } from '@/components/deferred';
 import type { Batch } from '@/domain/batch';
 import { getEffectiveStatus } from '@/domain/status';
 import { useToday } from '@/store/hooks';
@@ -18,10 +19,8 @@ import { StyleSection } from './style-section';
 import { TastingNotesSection } from './tasting-notes-section';
 import { TimelineSection } from './timeline-section';
 
-function BatchDetail({ batch }: { batch: Batch }): ReactNode {
+const BatchDetail = memo(function BatchDetail({ batch }: { batch: Batch }): ReactNode {
   const status = getEffectiveStatus(batch, useToday());
-  // The lower sections render in a second pass, so that the transition starts at once.
-  const isFirstPassDone = useDeferredValue(true, false);
   return (
     <DetailLayout
       title={batch.name}
@@ -29,22 +28,25 @@ function BatchDetail({ batch }: { batch: Batch }): ReactNode {
       header={<DetailHeader batch={batch} status={status} />}
     >
       <KeyFigures batch={batch} />
-      <FermentationSection batch={batch} />
-      <StatusActions batch={batch} status={status} />
-      {isFirstPassDone ? (
-        <>
-          <TimelineSection batch={batch} status={status} />
-          <TastingNotesSection batch={batch} />
-          <CompetitionsSection batch={batch} />
-          <StyleSection batch={batch} />
-          <RecipeSection batch={batch} />
-        </>
-      ) : null}
+      <Deferred>
+        <FermentationSection batch={batch} />
+        <StatusActions batch={batch} status={status} />
+        <TimelineSection batch={batch} status={status} />
+        <TastingNotesSection batch={batch} />
+        <CompetitionsSection batch={batch} />
+        <StyleSection batch={batch} />
+        <RecipeSection batch={batch} />
+      </Deferred>
     </DetailLayout>
   );
+});
+
+/** Renders an edit after the sheet that saved it has responded. */
+function DeferredBatchDetail({ batch }: { batch: Batch }): ReactNode {
+  return <BatchDetail batch={useDeferredValue(batch)} />;
 }
 
 export function BatchDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <BatchRoute batchId={id}>{(batch) => <BatchDetail batch={batch} />}</BatchRoute>;
+  return <BatchRoute batchId={id}>{(batch) => <DeferredBatchDetail batch={batch} />}</BatchRoute>;
 }

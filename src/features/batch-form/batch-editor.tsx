@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 
 import { FormScreen } from '@/components/form/form-screen';
 import { useParsedForm } from '@/components/form/use-parsed-form';
@@ -22,11 +22,12 @@ import { findFirstStepIndex } from './steps';
 interface BatchEditorProps {
   title: string;
   initialDraft: BatchDraft;
+  /** The batch to edit, as it was when the form opened. */
   storedBatch?: Batch;
   isInitiallyGuided?: boolean;
 }
 
-export function BatchEditor({
+export const BatchEditor = memo(function BatchEditor({
   title,
   initialDraft,
   storedBatch,
@@ -35,8 +36,6 @@ export function BatchEditor({
   const store = useStore();
   const updateSettings = useUpdateSettings();
   const sourceBatch = useBatch(initialDraft.sourceBatchId);
-  // `storedBatch` follows the store; this is the version that the form's values came from.
-  const [openedBatch] = useState(storedBatch);
   const [isGuided, setIsGuided] = useState(isInitiallyGuided);
   const [stepIndex, setStepIndex] = useState(0);
   const [parseContext] = useState((): ParseContext => {
@@ -59,15 +58,15 @@ export function BatchEditor({
 
   async function saveBatch(fields: BatchFields): Promise<Batch> {
     const { today } = store.state;
-    if (!openedBatch) return createBatch(store, applyBatchFields(initialDraft, fields, today));
+    if (!storedBatch) return createBatch(store, applyBatchFields(initialDraft, fields, today));
     const milestones = await offerMilestoneShift(
       store,
-      openedBatch,
+      storedBatch,
       fields.brewDate,
       fields.milestones,
     );
-    return updateBatch(store, openedBatch.id, (current) => {
-      const schedule = mergeSchedule(openedBatch, { ...fields, milestones }, current);
+    return updateBatch(store, storedBatch.id, (current) => {
+      const schedule = mergeSchedule(storedBatch, { ...fields, milestones }, current);
       return applyBatchFields(current, { ...fields, ...schedule }, today);
     });
   }
@@ -108,4 +107,4 @@ export function BatchEditor({
       </FormScreen>
     </BatchFormContext>
   );
-}
+});

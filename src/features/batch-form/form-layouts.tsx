@@ -1,7 +1,8 @@
-import { Fragment, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Deferred } from '@/components/deferred';
 import { Switch } from '@/components/switch';
 import { Text } from '@/components/text';
 import { spacing } from '@/theme/theme';
@@ -16,16 +17,18 @@ interface StepProps {
 }
 
 export function FullLayout(): ReactNode {
-  return STEPS.map(({ name, Fields }, index) => (
-    <Fragment key={name}>
-      {index > 0 ? (
+  return STEPS.map(({ name, Fields }, index) =>
+    index === 0 ? (
+      <Fields key={name} />
+    ) : (
+      <Deferred key={name}>
         <Text variant="title" role="heading" style={styles.sectionTitle}>
           {name}
         </Text>
-      ) : null}
-      <Fields />
-    </Fragment>
-  ));
+        <Fields />
+      </Deferred>
+    ),
+  );
 }
 
 export function GuidedLayout({ stepIndex, onStepChange }: StepProps): ReactNode {

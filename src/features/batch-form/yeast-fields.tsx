@@ -9,7 +9,7 @@ import { formatDecimal } from '@/domain/decimal';
 import { TYPICAL_ATTENUATION } from '@/domain/expected-gravity';
 import { formatBatchCount, formatPercent } from '@/domain/format-figures';
 import { getYeastHistory } from '@/domain/yeast-history';
-import { useBatches } from '@/store/hooks';
+import { useStore } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
 
 import { useBatchForm } from './batch-form-context';
@@ -22,7 +22,7 @@ function YeastSuggestions(): ReactNode {
   const yeast = useWatch({ control: form.control, name: 'yeast' });
   return (
     <Suggestions
-      names={groupByYeast(useBatches()).map((group) => group.name)}
+      names={groupByYeast(useStore().state.batches).map((group) => group.name)}
       query={yeast}
       excludedNames={[yeast]}
       onSelect={(name) => form.setValue('yeast', name, SET_OPTIONS)}
@@ -36,7 +36,7 @@ function AttenuationOffer(): ReactNode {
     control: form.control,
     name: ['yeast', 'expectedAttenuation'],
   });
-  const history = getYeastHistory(useBatches(), yeast);
+  const history = getYeastHistory(useStore().state.batches, yeast);
   if (!history) return null;
   // The field accepts at most 100, although apparent attenuation can exceed it.
   const offeredText = formatDecimal(Math.min(100, history.meanAttenuation), 0);

@@ -3,28 +3,28 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/chip';
-import type { BatchCriteria } from '@/domain/batch-query';
 import { STATUS_LABELS } from '@/domain/labels';
 import { spacing } from '@/theme/theme';
 
 import { FILTER_NAMES, type FilterName } from './filter-options';
+import type { Filters } from './use-batch-criteria';
 
 interface ActiveFiltersProps {
-  criteria: BatchCriteria;
-  onChange: (changes: Partial<BatchCriteria>) => void;
+  filters: Filters;
+  onChange: (changes: Partial<Filters>) => void;
 }
 
-function getFilterSummary(criteria: BatchCriteria, filterName: FilterName): string {
+function getFilterSummary(filters: Filters, filterName: FilterName): string {
   const labels =
     filterName === 'statuses'
-      ? criteria.statuses.map((status) => STATUS_LABELS[status])
-      : criteria[filterName];
+      ? filters.statuses.map((status) => STATUS_LABELS[status])
+      : filters[filterName];
   return labels.length > 2 ? `${labels[0]} + ${labels.length - 1} more` : labels.join(', ');
 }
 
 /** Stays above the list while it scrolls. One tap clears a filter. */
-export function ActiveFilters({ criteria, onChange }: ActiveFiltersProps): ReactNode {
-  const activeNames = FILTER_NAMES.filter((filterName) => criteria[filterName].length > 0);
+export function ActiveFilters({ filters, onChange }: ActiveFiltersProps): ReactNode {
+  const activeNames = FILTER_NAMES.filter((filterName) => filters[filterName].length > 0);
   if (activeNames.length === 0) return null;
   return (
     <ScrollView
@@ -35,7 +35,7 @@ export function ActiveFilters({ criteria, onChange }: ActiveFiltersProps): React
       contentContainerStyle={styles.content}
     >
       {activeNames.map((filterName) => {
-        const summary = getFilterSummary(criteria, filterName);
+        const summary = getFilterSummary(filters, filterName);
         return (
           <Chip
             key={filterName}

@@ -1,12 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { memo, type ReactNode, type RefObject, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openBatch } from '@/components/navigation';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import type { Batch } from '@/domain/batch';
-import { type BatchCriteria, EMPTY_CRITERIA } from '@/domain/batch-query';
 import { useStoreState } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
 
@@ -16,21 +15,33 @@ import { ListControls } from './list-controls';
 import { EmptyLog, NoMatches, UnreadableRecordsNotice } from './list-states';
 import { ListTitleBar } from './list-title-bar';
 import { QuickStatsStrip } from './quick-stats-strip';
+import { useBatchCriteria } from './use-batch-criteria';
 import { type CardSelection, useCardSelection } from './use-card-selection';
 import { useVisibleBatches } from './use-visible-batches';
 
 // Anchoring would scroll the search field away when the results change.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** About one card beyond each edge. Every search renders these cards too. */
+const DRAW_DISTANCE = 120;
+
+const getBatchId = (batch: Batch): string => batch.id;
+
+/** A component of its own, because the hook renders its caller on every navigation. */
+function ScrollToTopOnTabPress({
+  listRef,
+}: {
+  listRef: RefObject<FlashListRef<Batch> | null>;
+}): ReactNode {
+  useScrollToTop(listRef);
+  return null;
+}
 
 function BatchList({ selection }: { selection: CardSelection }): ReactNode {
   const { selectedIds, toggleBatch } = selection;
-  const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
+  const { criteria, filters, clearCount, setQuery, changeFilters, clearCriteria } =
+    useBatchCriteria();
   const visibleBatches = useVisibleBatches(criteria);
   const listRef = useRef<FlashListRef<Batch>>(null);
-  useScrollToTop(listRef);
-
-  const changeCriteria = (changes: Partial<BatchCriteria>): void =>
-    setCriteria((current) => ({ ...current, ...changes }));
 
   const renderCard: ListRenderItem<Batch> = useCallback(
     ({ item }) => (
@@ -46,11 +57,13 @@ function BatchList({ selection }: { selection: CardSelection }): ReactNode {
 
   return (
     <>
-      <ActiveFilters criteria={criteria} onChange={changeCriteria} />
+      <ScrollToTopOnTabPress listRef={listRef} />
+      <ActiveFilters filters={filters} onChange={changeFilters} />
       <FlashList
         ref={listRef}
         data={visibleBatches}
-        keyExtractor={(batch) => batch.id}
+        keyExtractor={getBatchId}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderCard}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
@@ -60,16 +73,21 @@ function BatchList({ selection }: { selection: CardSelection }): ReactNode {
           <View>
             <UnreadableRecordsNotice />
             <QuickStatsStrip />
-            <ListControls criteria={criteria} onChange={changeCriteria} />
+            <ListControls
+              key={clearCount}
+              filters={filters}
+              onQueryChange={setQuery}
+              onFiltersChange={changeFilters}
+            />
           </View>
         }
-        ListEmptyComponent={<NoMatches onClear={() => setCriteria(EMPTY_CRITERIA)} />}
+        ListEmptyComponent={<NoMatches onClear={clearCriteria} />}
       />
     </>
   );
 }
 
-export function BatchListScreen(): ReactNode {
+export const BatchListScreen = memo(function BatchListScreen(): ReactNode {
   const isEmpty = useStoreState((state) => state.batches.length === 0);
   const selection = useCardSelection();
   return (
@@ -86,7 +104,7 @@ export function BatchListScreen(): ReactNode {
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },

@@ -1,20 +1,20 @@
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import ArrowUpNarrowWide from 'lucide-react-native/icons/arrow-up-narrow-wide';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, startTransition, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
-import type { BatchCriteria } from '@/domain/batch-query';
 import { useStoreState } from '@/store/hooks';
 import { spacing } from '@/theme/theme';
 
 import { FilterChip } from './filter-chip';
 import { FILTER_NAMES } from './filter-options';
 import { SortSheet } from './sort-sheet';
+import type { Filters } from './use-batch-criteria';
 
-const SortButton = memo(function SortButton(): ReactNode {
+function SortButton(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const isAscending = useStoreState((state) => state.settings.sortDirection === 'ascending');
   return (
@@ -27,24 +27,40 @@ const SortButton = memo(function SortButton(): ReactNode {
       <SortSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </View>
   );
-});
-
-interface ListControlsProps {
-  criteria: BatchCriteria;
-  onChange: (changes: Partial<BatchCriteria>) => void;
 }
 
-export function ListControls({ criteria, onChange }: ListControlsProps): ReactNode {
+/** Holds the text itself, so that a keystroke is drawn before the list is filtered. */
+function SearchBox({ onChange }: { onChange: (query: string) => void }): ReactNode {
+  const [text, setText] = useState('');
+  return (
+    <SearchField
+      label="Search batches"
+      placeholder="Search your batches"
+      value={text}
+      onChange={(query) => {
+        setText(query);
+        startTransition(() => onChange(query));
+      }}
+    />
+  );
+}
+
+interface ListControlsProps {
+  filters: Filters;
+  onQueryChange: (query: string) => void;
+  onFiltersChange: (changes: Partial<Filters>) => void;
+}
+
+export const ListControls = memo(function ListControls({
+  filters,
+  onQueryChange,
+  onFiltersChange,
+}: ListControlsProps): ReactNode {
   return (
     <View style={styles.controls}>
       <View style={styles.searchLine}>
         <View style={styles.search}>
-          <SearchField
-            label="Search batches"
-            placeholder="Search your batches"
-            value={criteria.query}
-            onChange={(query) => onChange({ query })}
-          />
+          <SearchBox onChange={onQueryChange} />
         </View>
         <SortButton />
       </View>
@@ -53,14 +69,14 @@ export function ListControls({ criteria, onChange }: ListControlsProps): ReactNo
           <FilterChip
             key={filterName}
             filterName={filterName}
-            selectedValues={criteria[filterName]}
-            onChange={(values) => onChange({ [filterName]: values })}
+            selectedValues={filters[filterName]}
+            onChange={(values) => onFiltersChange({ [filterName]: values })}
           />
         ))}
       </ChipGroup>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { gap: 6, paddingTop: spacing.md, paddingBottom: 6 },

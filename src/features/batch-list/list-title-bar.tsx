@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
+import { BackHandler } from 'react-native';
 
 import { Button } from '@/components/button';
 import { TabHeader, TopBar } from '@/components/headers';
@@ -14,6 +15,17 @@ import type { CardSelection } from './use-card-selection';
 export function ListTitleBar({ selection }: { selection: CardSelection }): ReactNode {
   const { selectedIds, startSelecting, stopSelecting } = selection;
   const canCompare = useStoreState((state) => state.batches.length >= 2);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (selectedIds === null) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        stopSelecting();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [selectedIds, stopSelecting]),
+  );
 
   if (selectedIds === null) {
     return (

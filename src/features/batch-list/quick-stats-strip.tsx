@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { MetricStrip } from '@/components/metric-strip';
 import { formatAbv, formatRating } from '@/domain/format-figures';
@@ -6,7 +6,9 @@ import { computeQuickStats } from '@/domain/quick-stats';
 import { useBatches, useToday } from '@/store/hooks';
 
 export const QuickStatsStrip = memo(function QuickStatsStrip(): ReactNode {
-  const stats = computeQuickStats(useBatches(), useToday());
+  const batches = useDeferredValue(useBatches());
+  const today = useToday();
+  const stats = useMemo(() => computeQuickStats(batches, today), [batches, today]);
   return (
     <MetricStrip
       metrics={[

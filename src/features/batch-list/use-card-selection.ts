@@ -1,6 +1,4 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import { useServices } from '@/services/services-context';
 
@@ -18,7 +16,6 @@ export interface CardSelection {
 export function useCardSelection(): CardSelection {
   const { haptics } = useServices();
   const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(null);
-  const isSelecting = selectedIds !== null;
 
   const toggleBatch = useCallback(
     (batchId: string) => {
@@ -30,17 +27,6 @@ export function useCardSelection(): CardSelection {
       );
     },
     [haptics],
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
   );
 
   return {

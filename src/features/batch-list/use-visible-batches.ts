@@ -24,13 +24,13 @@ function useBackgroundIndexing(batches: readonly Batch[]): void {
   }, [batches]);
 }
 
-/** Sorts only when the log or the order changes, and filters after the keystroke is drawn. */
+/** Sorts only when the log or the order changes, not on every keystroke. */
 export function useVisibleBatches(criteria: BatchCriteria): readonly Batch[] {
-  const batches = useBatches();
+  // Deferred, so that the screen which saved an edit responds before this list is rebuilt.
+  const batches = useDeferredValue(useBatches());
   const today = useToday();
   const sortField = useStoreState((state) => state.settings.sortField);
   const sortDirection = useStoreState((state) => state.settings.sortDirection);
-  const deferredCriteria = useDeferredValue(criteria);
   useBackgroundIndexing(batches);
 
   const sortedBatches = useMemo(
@@ -38,7 +38,7 @@ export function useVisibleBatches(criteria: BatchCriteria): readonly Batch[] {
     [batches, sortField, sortDirection],
   );
   return useMemo(
-    () => filterBatches(sortedBatches, deferredCriteria, today),
-    [sortedBatches, deferredCriteria, today],
+    () => filterBatches(sortedBatches, criteria, today),
+    [sortedBatches, criteria, today],
   );
 }

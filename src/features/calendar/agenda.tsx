@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
@@ -35,7 +35,7 @@ function EmptyMonthCard({ canPlan }: { canPlan: boolean }): ReactNode {
   );
 }
 
-interface AgendaProps {
+export interface AgendaProps {
   allEvents: readonly CalendarEvent[];
   monthEvents: readonly CalendarEvent[];
   monthStart: CalendarDate;
@@ -43,7 +43,7 @@ interface AgendaProps {
 }
 
 /** The events of the selected day or month, then the other overdue and upcoming events. */
-export function Agenda({
+export const Agenda = memo(function Agenda({
   allEvents,
   monthEvents,
   monthStart,
@@ -96,7 +96,7 @@ export function Agenda({
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   emptyMonth: { gap: spacing.xs, paddingVertical: spacing.xl },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { Button } from '@/components/button';
 import { TabHeader } from '@/components/headers';
@@ -9,12 +9,12 @@ import { listCalendarEvents } from '@/domain/calendar-events';
 import { buildCalendarMonth } from '@/domain/calendar-month';
 import { useBatches, useStoreState, useToday } from '@/store/hooks';
 
-import { Agenda } from './agenda';
+import { Agenda, type AgendaProps } from './agenda';
 import { MonthCard } from './month-card';
 import { useCalendarSelection } from './use-calendar-selection';
 
-export function CalendarScreen(): ReactNode {
-  const batches = useBatches();
+export const CalendarScreen = memo(function CalendarScreen(): ReactNode {
+  const batches = useDeferredValue(useBatches());
   const today = useToday();
   const firstWeekday = useStoreState((state) => state.locale.firstWeekday);
   const selection = useCalendarSelection();
@@ -24,6 +24,15 @@ export function CalendarScreen(): ReactNode {
   const month = useMemo(
     () => buildCalendarMonth(allEvents, monthStart, firstWeekday),
     [allEvents, monthStart, firstWeekday],
+  );
+
+  // The grid is drawn first; the lists below it follow in an interruptible render.
+  const agendaProps = useDeferredValue<AgendaProps | null>(
+    useMemo(
+      () => ({ allEvents, monthEvents: month.events, monthStart, selectedDate }),
+      [allEvents, month, monthStart, selectedDate],
+    ),
+    null,
   );
 
   function planBrew(): void {
@@ -38,13 +47,8 @@ export function CalendarScreen(): ReactNode {
       </TabHeader>
       <ScreenScrollView>
         <MonthCard month={month} selection={selection} />
-        <Agenda
-          allEvents={allEvents}
-          monthEvents={month.events}
-          monthStart={monthStart}
-          selectedDate={selectedDate}
-        />
+        {agendaProps ? <Agenda {...agendaProps} /> : null}
       </ScreenScrollView>
     </Screen>
   );
-}
+});

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -65,7 +65,7 @@ function MonthHeader({ selection }: { selection: CalendarSelection }): ReactNode
 }
 
 /** Hidden from screen readers, to which each day names its events. */
-function Legend(): ReactNode {
+const Legend = memo(function Legend(): ReactNode {
   return (
     <View aria-hidden style={styles.legend}>
       {DOT_KINDS.map((kind) => (
@@ -78,7 +78,7 @@ function Legend(): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 interface MonthCardProps {
   month: CalendarMonth;

@@ -22,7 +22,7 @@ const FIELD_LABEL = `Type ${CONFIRMATION_WORD} to confirm`;
 
 function openExport(): void {
   goBack();
-  router.push('/export');
+  router.navigate('/export');
 }
 
 export function ClearDataScreen(): ReactNode {

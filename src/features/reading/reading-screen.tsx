@@ -12,8 +12,9 @@ import { type LocalDateTime, toLocalDateTime } from '@/domain/calendar-date';
 import { isReadingLimitReached, READING_LIMIT_MESSAGE } from '@/domain/fermentation';
 import type { FormResult } from '@/domain/field-parsers';
 import { TEMPERATURE_SYMBOLS } from '@/domain/temperature-field';
+import { deleteChildRecord } from '@/store/child-record-actions';
 import { useSettings, useStore } from '@/store/hooks';
-import { deleteReading, saveReading } from '@/store/reading-actions';
+import { saveReading } from '@/store/reading-actions';
 
 import { CorrectionFields, FinalGravityField, MeasurementField } from './reading-fields';
 import {
@@ -63,7 +64,7 @@ function ReadingForm({ batch, readingId }: { batch: Batch; readingId?: string })
         editedReading && {
           label: 'Delete reading',
           question: 'Delete this reading?',
-          perform: () => deleteReading(store, batch.id, editedReading.id),
+          perform: () => deleteChildRecord(store, batch.id, 'readings', editedReading.id),
         }
       }
     >

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { RowCard } from '@/components/card';
+import { Deferred } from '@/components/deferred';
 import { TabHeader } from '@/components/headers';
 import { Row } from '@/components/row';
 import { Screen, ScreenScrollView } from '@/components/screen';
@@ -13,20 +14,22 @@ import { DataSection } from './data-section';
 import { RemindersSection } from './reminders-section';
 import { UnitsSection } from './units-section';
 
-export function SettingsScreen(): ReactNode {
+export const SettingsScreen = memo(function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Settings" />
       <ScreenScrollView>
         <AppearanceSection />
         <RemindersSection />
-        <UnitsSection />
-        <BackupSection />
-        <DataSection />
-        <RowCard>
-          <Row icon={Info} title="About" onPress={() => router.navigate('/about')} />
-        </RowCard>
+        <Deferred>
+          <UnitsSection />
+          <BackupSection />
+          <DataSection />
+          <RowCard>
+            <Row icon={Info} title="About" onPress={() => router.navigate('/about')} />
+          </RowCard>
+        </Deferred>
       </ScreenScrollView>
     </Screen>
   );
-}
+});

@@ -3,7 +3,7 @@ import Beer from 'lucide-react-native/icons/beer';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/text';
@@ -18,7 +18,7 @@ const TABS = [
 
 const TAB_BAR_HEIGHT = 58;
 
-export function TabNavigator(): ReactNode {
+export const TabNavigator = memo(function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -54,4 +54,4 @@ export function TabNavigator(): ReactNode {
       ))}
     </Tabs>
   );
-}
+});

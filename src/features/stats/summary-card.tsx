@@ -8,7 +8,7 @@ import { openBatch } from '@/components/navigation';
 import { Row } from '@/components/row';
 import type { Batch } from '@/domain/batch';
 import { getBatchFigures } from '@/domain/batch-figures';
-import { formatRating, MISSING_VALUE } from '@/domain/format-figures';
+import { formatRating, formatInteger, MISSING_VALUE } from '@/domain/format-figures';
 import type { Summary } from '@/domain/statistics/summary';
 import { convertVolume, getSizeUnit } from '@/domain/units';
 import { useSettings } from '@/store/hooks';
@@ -17,7 +17,7 @@ import { spacing } from '@/theme/theme';
 import { useShowGroup } from './group-sheet';
 
 function formatWholeNumber(value: number | null): string {
-  return value === null ? MISSING_VALUE : Math.round(value).toLocaleString('en-US');
+  return value === null ? MISSING_VALUE : formatInteger(value);
 }
 
 export function SummaryCard({ summary }: { summary: Summary }): ReactNode {

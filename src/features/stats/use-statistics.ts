@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { computeStatistics, type Statistics } from '@/domain/statistics/statistics';
 import { useBatches, useToday } from '@/store/hooks';
 
 export function useStatistics(): Statistics {
-  const batches = useBatches();
+  const batches = useDeferredValue(useBatches());
   const today = useToday();
   return useMemo(() => computeStatistics(batches, today), [batches, today]);
 }

@@ -6,6 +6,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/theme/theme';
 
 import type { PreviewTab } from './preview-items';
+import { formatInteger } from '@/domain/format-figures';
 
 interface PreviewTabsProps {
   tabs: readonly PreviewTab[];
@@ -14,7 +15,7 @@ interface PreviewTabsProps {
 }
 
 function getTabLabel({ label, count }: PreviewTab): string {
-  return count === undefined ? label : `${label} ${count.toLocaleString('en-US')}`;
+  return count === undefined ? label : `${label} ${formatInteger(count)}`;
 }
 
 /** A single tab is displayed as a heading. */

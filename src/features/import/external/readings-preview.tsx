@@ -70,7 +70,7 @@ export function ReadingsPreview({
     if (batches.length === 0)
       return {
         label: 'Log a batch for these readings',
-        onPress: () => router.push('/batches/new'),
+        onPress: () => router.navigate('/batches/new'),
       };
     if (!batch) return { label: 'Choose a batch', onPress: openPicker };
     const onPress = (): void =>
