@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 export interface ResponseTiming {
+  /** From the input event to the end of the next frame, which shows at least the press ending. */
+  nextFrameMs: number;
   /** From the input event to the end of the first frame that shows the result. */
   responseMs: number;
   /** The longest main-thread task until the page is idle again; 0 when none reached 50 ms. */
@@ -38,18 +40,22 @@ function observeResponse([result, settlingMs]: readonly [Result, number]) {
     function startTiming({ timeStamp }: Event) {
       inputListeners.abort();
       taskObserver.observe({ type: 'longtask' });
+      let nextFrameMs = 0;
       function finishTiming() {
         const responseMs = performance.now() - timeStamp;
         setTimeout(() => {
           taskObserver.disconnect();
-          resolve({ responseMs, longestTaskMs });
+          resolve({ nextFrameMs, responseMs, longestTaskMs });
         }, settlingMs);
       }
       // A task that is queued from an animation frame runs after that frame is painted.
+      const runAfterPaint = (task: () => unknown) =>
+        void scheduler.postTask(task, { priority: 'user-blocking' });
       const checkFrame = () =>
-        hasResult()
-          ? void scheduler.postTask(finishTiming, { priority: 'user-blocking' })
-          : requestAnimationFrame(checkFrame);
+        hasResult() ? runAfterPaint(finishTiming) : requestAnimationFrame(checkFrame);
+      requestAnimationFrame(() =>
+        runAfterPaint(() => (nextFrameMs = performance.now() - timeStamp)),
+      );
       requestAnimationFrame(checkFrame);
     }
     for (const type of ['pointerup', 'beforeinput']) {

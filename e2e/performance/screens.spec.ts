@@ -89,6 +89,7 @@ test(`screen response at ${BATCH_COUNT} batches`, async ({ page }) => {
   console.table(
     [...timings].map(([name, samples]) => ({
       name,
+      nextFrameMs: getMedian(samples.map((sample) => sample.nextFrameMs)),
       responseMs: getMedian(samples.map((sample) => sample.responseMs)),
       longestTaskMs: getMedian(samples.map((sample) => sample.longestTaskMs)),
     })),

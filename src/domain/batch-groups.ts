@@ -15,12 +15,21 @@ function groupBatches(
   getNames: (batch: Batch) => readonly string[],
 ): BatchGroup[] {
   const groups = new Map<string, BatchGroup>();
+  // Most spellings repeat, so each is normalized only once.
+  const groupsBySpelling = new Map<string, BatchGroup>();
+
+  function addSpelling(name: string): BatchGroup {
+    const key = getNameKey(name);
+    const group = groups.get(key) ?? { name: name.trim(), batches: [] };
+    groups.set(key, group);
+    groupsBySpelling.set(name, group);
+    return group;
+  }
+
   for (const batch of batches) {
     for (const name of getNames(batch)) {
-      const key = getNameKey(name);
-      const group = groups.get(key);
-      if (!group) groups.set(key, { name: name.trim(), batches: [batch] });
-      else if (group.batches.at(-1) !== batch) group.batches.push(batch);
+      const group = groupsBySpelling.get(name) ?? addSpelling(name);
+      if (group.batches.at(-1) !== batch) group.batches.push(batch);
     }
   }
   groups.delete('');
