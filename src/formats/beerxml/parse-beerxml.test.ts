@@ -205,3 +205,8 @@ test.each(['Keep <20 C', '<![CDATA[Keep <20 C]]>'])(
     });
   },
 );
+
+test('unescaped HTML in notes stays text', async () => {
+  const notes = '<p>Pitch <b>two</b> packs<br>at 18 C</p>';
+  expect((await readBatch(`<NOTES>${notes}</NOTES>`)).observations).toBe(notes);
+});

@@ -10,6 +10,8 @@ const TEXT_KEY = '#text';
 const VALUE_TAG_PATTERN = /^(EST_\w+|OG|FG|ABV|IBU|DATE|NOTES|TASTE_\w+)$/;
 /** As in 'keep <20 C'. The parser would take it for a tag, and lose the text and tags after it. */
 const UNESCAPED_LESS_THAN_PATTERN = /<(?=[\s\d.=<-])/g;
+/** Unescaped HTML in notes. The parser would move its content out of the notes' text. */
+const HTML_TAG_START_PATTERN = /<(?=\/?(?:[abiup]|br|em|strong|span|div|[uo]l|li|h[1-6])[\s/>])/gi;
 
 const parser = new XMLParser({
   ignoreDeclaration: true,
@@ -28,8 +30,11 @@ function parseDocument(text: string): SourceNode {
   if (text.includes('<!ENTITY')) {
     throw new ImportError('It defines XML entities, which BeerXML never needs. Export it again.');
   }
+  const escapedText = text
+    .replace(UNESCAPED_LESS_THAN_PATTERN, '&lt;')
+    .replace(HTML_TAG_START_PATTERN, '&lt;');
   try {
-    return parser.parse(text.replace(UNESCAPED_LESS_THAN_PATTERN, '&lt;')) as SourceNode;
+    return parser.parse(escapedText) as SourceNode;
   } catch (cause) {
     const message = `Its XML is damaged, cut short, or nested more than ${MAX_NESTING_DEPTH} levels deep. Export it again.`;
     throw new ImportError(message, undefined, { cause });
