@@ -17,7 +17,7 @@ const fontRules = Object.entries(INTER_FACES).map(
     `@font-face { font-family: Roboto; font-weight: ${weight}; src: local('Inter-${face}'); }`,
 );
 
-const standInRules = `
+const overlayRules = `
   :root { color-scheme: light dark; }
   /* The navigator asks for system-ui, which cannot be aliased. */
   [style*='system-ui'] { font-family: ${FONT_STACK} !important; }
@@ -63,6 +63,6 @@ const standInRules = `
 `;
 
 export function installStylesheet(): void {
-  const textContent = [...fontRules, standInRules].join('\n');
+  const textContent = [...fontRules, overlayRules].join('\n');
   document.head.append(createElement('style', { textContent }));
 }
