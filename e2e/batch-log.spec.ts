@@ -15,6 +15,8 @@ test('a logged batch is found again after a restart', async ({ page }) => {
   await page.getByRole('radio', { name: '4.5 stars' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
+  // The browser aborts a reload that overlaps the history traversal.
+  await page.waitForURL(({ pathname }) => pathname === '/');
 
   await reloadApp(page);
   await page.getByRole('searchbox', { name: 'Search batches' }).fill('kolsch');
