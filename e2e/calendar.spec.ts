@@ -33,6 +33,8 @@ test('a swipe to the right shows the previous month', async ({ page }) => {
 
 test('a mostly vertical drag on the grid scrolls and keeps the month', async ({ page }) => {
   await openApp(page, '/calendar', { seed: 'busy-calendar' });
+  // The lists mount after the grid; until then there is nothing to scroll.
+  await page.getByRole('heading', { name: 'Overdue' }).waitFor();
   await dragOnGrid(page, -70, -200);
   const heading = page.getByRole('heading', { name: 'January 2027' });
   await expect(heading).not.toBeInViewport();
