@@ -6,10 +6,9 @@ import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useAction } from '@/components/use-action';
+import { useUpdateSettings } from '@/components/use-update-settings';
 import { toLocalInstant } from '@/domain/calendar-date';
-import { useDateFormatter, useSettings, useStore } from '@/store/hooks';
-import { updateSettings } from '@/store/settings-actions';
+import { useDateFormatter, useSettings } from '@/store/hooks';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/theme';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -49,8 +48,7 @@ function HourOption({ label, isSelected, onPress }: HourOptionProps): ReactNode 
 /** Offers whole hours; a system time picker would also offer minutes, which are not stored. */
 export function ReminderHourRow(): ReactNode {
   const styles = useStyles();
-  const store = useStore();
-  const runAction = useAction();
+  const updateSettings = useUpdateSettings();
   const { reminderHour } = useSettings();
   const { formatTime } = useDateFormatter();
   const [isOpen, setIsOpen] = useState(false);
@@ -58,7 +56,7 @@ export function ReminderHourRow(): ReactNode {
 
   function selectHour(hour: number): void {
     setIsOpen(false);
-    runAction(() => updateSettings(store, { reminderHour: hour }));
+    updateSettings({ reminderHour: hour });
   }
 
   return (

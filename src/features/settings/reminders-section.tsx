@@ -7,10 +7,9 @@ import { RowCard } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Switch } from '@/components/switch';
-import { useAction } from '@/components/use-action';
+import { useUpdateSettings } from '@/components/use-update-settings';
 import { useSettings, useStore } from '@/store/hooks';
 import { getReminderState, syncReminders } from '@/store/reminders/reminder-scheduler';
-import { updateSettings } from '@/store/settings-actions';
 
 import { ReminderHourRow } from './reminder-hour-row';
 import { SettingsGroup } from './settings-group';
@@ -50,8 +49,7 @@ function ReminderProblemNotice(): ReactNode {
 }
 
 export function RemindersSection(): ReactNode {
-  const store = useStore();
-  const runAction = useAction();
+  const updateSettings = useUpdateSettings();
   const { remindersOn } = useSettings();
   return (
     <SettingsGroup title="Reminders">
@@ -60,7 +58,7 @@ export function RemindersSection(): ReactNode {
           <Switch
             label="Milestone reminders"
             isOn={remindersOn}
-            onChange={(isOn) => runAction(() => updateSettings(store, { remindersOn: isOn }))}
+            onChange={(isOn) => updateSettings({ remindersOn: isOn })}
           />
         </Row>
         {remindersOn ? <ReminderHourRow /> : null}
