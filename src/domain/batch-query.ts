@@ -2,7 +2,7 @@ import type { Batch, Status } from './batch';
 import { getBatchFigures } from './batch-figures';
 import { getDateSortKey, getNameSortKey, getSearchText } from './batch-keys';
 import type { CalendarDate } from './calendar-date';
-import type { Settings, SortDirection, SortField } from './settings';
+import type { SortDirection, SortField } from './settings';
 import { getEffectiveStatus } from './status';
 import { createQueryMatcher, getNameKey } from './text';
 
@@ -96,13 +96,4 @@ export function filterBatches(
     matches = matches.filter((batch) => batch.tagNames.some((name) => getNameKey(name) === tagKey));
   }
   return searchBatches(matches, query);
-}
-
-export function queryBatches(
-  batches: readonly Batch[],
-  criteria: BatchCriteria,
-  { sortField, sortDirection }: Pick<Settings, 'sortField' | 'sortDirection'>,
-  today: CalendarDate,
-): readonly Batch[] {
-  return filterBatches(sortBatches(batches, sortField, sortDirection), criteria, today);
 }
